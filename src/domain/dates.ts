@@ -1,0 +1,26 @@
+/** A calendar date as `YYYY-MM-DD`. String order is chronological order. */
+export type LocalDate = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Arithmetic runs in UTC, where every day has 24 hours.
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns `to` minus `from` in days. */
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first > second ? first : second;
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekdayIndex(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}
