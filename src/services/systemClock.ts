@@ -1,24 +1,42 @@
 import type { TimeZone } from '@domain/time';
 import type { Clock } from './types';
 
+/** The `en-US` short weekday names, indexed as by `Date.prototype.getUTCDay`. */
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+/**
+ * Hermes does not guarantee `hourCycle`: Android can format midnight as 24, and iOS can apply the
+ * device's 12-hour setting.
+ */
+function normalizeHour(hour: number, formattedTime: string): number {
+  if (/pm/i.test(formattedTime)) {
+    return (hour % 12) + 12;
+  }
+  return hour % (/am/i.test(formattedTime) ? 12 : 24);
+}
+
 /** Creates the converter for the IANA zone `name`, or for the system's zone when it is omitted. */
 export function createTimeZone(name?: string): TimeZone {
+  // Unlike a numeric date, the weekday depends on neither the calendar nor the order of fields.
   const formatter = new Intl.DateTimeFormat('en-US', {
     timeZone: name,
     hourCycle: 'h23',
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
+    weekday: 'short',
     hour: '2-digit',
     minute: '2-digit',
     second: '2-digit',
   });
   return {
     getOffset(instant) {
-      const fields = formatter.format(instant).split(/\D+/).map(Number);
-      const [month = NaN, day, year = NaN, hour, minute, second] = fields;
-      const localReading = Date.UTC(year, month - 1, day, hour, minute, second);
-      return localReading - Math.floor(instant / 1000) * 1000;
+      const formattedTime = formatter.format(instant);
+      const [hour = NaN, minute, second] = formattedTime.match(/\d+/g)?.map(Number) ?? [];
+      const weekday = WEEKDAY_NAMES.findIndex((weekdayName) => formattedTime.includes(weekdayName));
+      const localReading = new Date(instant);
+      // The local date is the UTC date plus -1, 0 or 1 days.
+      const dayDifference = ((weekday - localReading.getUTCDay() + 8) % 7) - 1;
+      localReading.setUTCDate(localReading.getUTCDate() + dayDifference);
+      localReading.setUTCHours(normalizeHour(hour, formattedTime), minute, second);
+      return localReading.getTime() - Math.trunc(instant);
     },
   };
 }
