@@ -10,5 +10,5 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [['module-resolver', { alias }]],
+  plugins: [['module-resolver', { alias, extensions: ['.ts', '.tsx', '.js', '.json'] }]],
 };

@@ -24,3 +24,9 @@ export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
 export function getWeekdayIndex(date: LocalDate): number {
   return new Date(date).getUTCDay();
 }
+
+/** Returns false when `value` starts with a day that its month does not have, such as 02-30. */
+export function isExistingDate(value: string): boolean {
+  const dayOfMonth = Number(value.slice(8, 10));
+  return dayOfMonth <= 28 || new Date(value.slice(0, 10)).getUTCDate() === dayOfMonth;
+}

@@ -1,0 +1,152 @@
+import {
+  getActiveCycle,
+  getCycleEndDate,
+  getCycleLength,
+  getDateOfCycleDay,
+  getPhase,
+  hasPatchFreeWeek,
+  type CyclePosition,
+} from './cycles';
+import { addDays, countDaysBetween, getWeekdayIndex, type LocalDate } from './dates';
+import { getEntriesBetween } from './dayEntries';
+import { getEventDate } from './events';
+import {
+  CYCLE_DAY_COUNT,
+  EXPECTED_PERIOD_FIRST_DAY,
+  EXPECTED_PERIOD_LAST_DAY,
+  PROJECTED_CYCLE_COUNT,
+  WEEK_DAY_COUNT,
+} from './limits';
+import { projectCycles, projectEvents, type Schedule } from './schedule';
+import type { AppData, Cycle, DayEntry, PatchEvent } from './schemas';
+
+/** `YYYY-MM`. */
+export type CalendarMonth = string;
+export type History = Schedule & Pick<AppData, 'dayEntries'>;
+
+export interface CalendarDay {
+  date: LocalDate;
+  /** Null before the first cycle and after the last projected one. */
+  position: CyclePosition | null;
+  events: PatchEvent[];
+  isExpectedPeriod: boolean;
+  entry: DayEntry | undefined;
+}
+
+export interface DateRange {
+  firstDate: LocalDate;
+  lastDate: LocalDate;
+}
+
+function isExpectedPeriodDay(cycle: Cycle, cycleDay: number): boolean {
+  return (
+    cycle.status === 'active' &&
+    hasPatchFreeWeek(cycle) &&
+    cycleDay >= EXPECTED_PERIOD_FIRST_DAY &&
+    cycleDay <= EXPECTED_PERIOD_LAST_DAY
+  );
+}
+
+function countProjectedCycles(cycles: Cycle[], lastDate: LocalDate): number {
+  const dayCount = countDaysBetween(getCycleEndDate(getActiveCycle(cycles)), lastDate);
+  return Math.min(PROJECTED_CYCLE_COUNT, Math.max(0, Math.ceil(dayCount / CYCLE_DAY_COUNT)));
+}
+
+/** Describes each day from `firstDate` to `lastDate` inclusive, recorded or projected. */
+export function buildCalendarDays(
+  history: History,
+  { firstDate, lastDate }: DateRange,
+): CalendarDay[] {
+  const days = Array.from(
+    { length: countDaysBetween(firstDate, lastDate) + 1 },
+    (_, index): CalendarDay => ({
+      date: addDays(firstDate, index),
+      position: null,
+      events: [],
+      isExpectedPeriod: false,
+      entry: undefined,
+    }),
+  );
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const projectedCycles = projectCycles(history, countProjectedCycles(history.cycles, lastDate));
+
+  const cycles = [...history.cycles, ...projectedCycles].filter(
+    (cycle) => cycle.startDate <= lastDate && getCycleEndDate(cycle) >= firstDate,
+  );
+  for (const cycle of cycles) {
+    const startIndex = countDaysBetween(firstDate, cycle.startDate);
+    for (let cycleDay = getCycleLength(cycle); cycleDay >= 1; cycleDay -= 1) {
+      const day = days[startIndex + cycleDay - 1];
+      if (day) {
+        day.position = { cycle, cycleDay, phase: getPhase(cycle.mode, cycleDay) };
+        day.isExpectedPeriod = isExpectedPeriodDay(cycle, cycleDay);
+      }
+    }
+  }
+  for (const event of [...history.events, ...projectEvents(history, projectedCycles)]) {
+    daysByDate.get(getEventDate(event))?.events.push(event);
+  }
+  for (const entry of getEntriesBetween(history.dayEntries, firstDate, lastDate)) {
+    const day = daysByDate.get(entry.date);
+    if (day) {
+      day.entry = entry;
+    }
+  }
+  return days;
+}
+
+export function buildCycleDays(history: History, cycle: Cycle): CalendarDay[] {
+  return buildCalendarDays(history, {
+    firstDate: cycle.startDate,
+    lastDate: getCycleEndDate(cycle),
+  });
+}
+
+export function getMonth(date: LocalDate): CalendarMonth {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
+  const date = new Date(month);
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return getMonth(date.toISOString());
+}
+
+/** Returns the weeks of `month`. A cell outside the month is null. */
+export function buildCalendarMonth(
+  history: History,
+  month: CalendarMonth,
+): (CalendarDay | null)[][] {
+  const firstDate = `${month}-01`;
+  const days = buildCalendarDays(history, {
+    firstDate,
+    lastDate: addDays(`${addMonths(month, 1)}-01`, -1),
+  });
+  const leadingCount =
+    (getWeekdayIndex(firstDate) - history.settings.firstWeekday + WEEK_DAY_COUNT) % WEEK_DAY_COUNT;
+  const weekCount = Math.ceil((leadingCount + days.length) / WEEK_DAY_COUNT);
+  return Array.from({ length: weekCount }, (_week, weekIndex) =>
+    Array.from(
+      { length: WEEK_DAY_COUNT },
+      (_day, dayIndex) => days[weekIndex * WEEK_DAY_COUNT + dayIndex - leadingCount] ?? null,
+    ),
+  );
+}
+
+export function getLastProjectedDate(schedule: Schedule): LocalDate {
+  return getCycleEndDate(getActiveCycle(projectCycles(schedule, PROJECTED_CYCLE_COUNT)));
+}
+
+/** Returns the expected period that is in progress on `today` or comes next, if any. */
+export function findNextExpectedPeriod(
+  schedule: Schedule,
+  today: LocalDate,
+): DateRange | undefined {
+  return [getActiveCycle(schedule.cycles), ...projectCycles(schedule, 1)]
+    .filter(hasPatchFreeWeek)
+    .map((cycle) => ({
+      firstDate: getDateOfCycleDay(cycle, EXPECTED_PERIOD_FIRST_DAY),
+      lastDate: getDateOfCycleDay(cycle, EXPECTED_PERIOD_LAST_DAY),
+    }))
+    .find(({ lastDate }) => lastDate >= today);
+}
