@@ -1,0 +1,87 @@
+import {
+  adjustToDay,
+  confirmSchedule,
+  onboardWith,
+  recordOff,
+  recordPatch,
+  runAt,
+  skipPeriod,
+  skipWithPatch,
+  startInWeek,
+  testScenarios,
+  undoRecord,
+  undoSkip,
+} from '@test/support/scenario';
+
+const chooseContinuousMode = runAt('02-16 12:00', ({ actions }) => actions.setNextMode('28/0'));
+const openApp = (time: string) => runAt(time, () => Promise.resolve());
+const notAppliedYet = { now: '2027-02-01T07:00', answer: 'notAppliedYet' } as const;
+
+// prettier-ignore
+describe('backdating across a rollover', () => {
+  testScenarios([
+    ['an apply during the break moves day 1 back', startInWeek(4, recordPatch('03-03 12:00', '02-26 09:00')), '03-03 12:00', { level: 'protected', cycleDay: 6, cycleCount: 2 }],
+    ['a removal on day 21 moves day 29 back', startInWeek(3, recordOff('03-01 12:00', '02-21 20:00')), '03-01 12:00', { level: 'reduced', nextEvent: 'apply 02-28' }],
+    ['a change during a lapse restarts on its own date', startInWeek(2, recordPatch('03-02 12:00', '02-26 09:00')), '03-02 12:00', { cycleDay: 5, cycleCount: 2, backupUntil: '03-05 09:00' }],
+    ['a new patch can precede the report of an unknown detachment', startInWeek(1, recordOff('02-04 18:00', null), recordPatch('02-04 18:01', '02-04 08:00')), '02-04 19:00', { backupUntil: '02-11 08:00' }],
+  ]);
+});
+
+// prettier-ignore
+describe('the first patch', () => {
+  testScenarios([
+    ['needs backup when its start method is not given', onboardWith(notAppliedYet, recordPatch('02-01 08:00')), '02-01 08:00', { backupUntil: '02-08 08:00', isAfterLapse: false }],
+    ['needs backup when it is inferred', onboardWith(notAppliedYet, confirmSchedule('02-08 07:00')), '02-08 07:00', { backupUntil: '02-08 09:00' }],
+    ['moves the start when it is days late', onboardWith(notAppliedYet, recordPatch('02-03 10:00')), '02-03 10:00', { cycleDay: 1, cycleCount: 1, backupUntil: '02-10 10:00' }],
+  ]);
+});
+
+// prettier-ignore
+describe('skip period', () => {
+  testScenarios([
+    ['is not offered on day 14', startInWeek(2), '02-14 12:00', { skipMethod: null }],
+    ['is planned from day 15', startInWeek(3), '02-15 12:00', { skipMethod: 'planned' }],
+    ['needs a new patch from day 23', startInWeek(3), '02-23 12:00', { skipMethod: 'newPatch' }],
+    ['follows from a change on the removal day', startInWeek(3, recordPatch('02-22 10:00')), '02-22 10:00', { cycleDay: 1, isPreviousCycleSkipped: true, missedEvents: [] }],
+    ['clears no lapse', startInWeek(2, skipPeriod('02-20 12:00')), '02-22 12:00', { level: 'reduced' }],
+    ['is undone before it begins', startInWeek(3, skipPeriod('02-20 12:00'), undoSkip('02-21 12:00')), '02-21 12:00', { nextEvent: 'remove 02-22', nextPatch: 'apply 03-01' }],
+    ['is undone after the day-22 change', startInWeek(3, skipPeriod('02-20 12:00'), recordPatch('02-22 09:00'), undoSkip('02-22 20:00')), '02-22 20:00', { level: 'actionDue', cycleDay: 22, nextEvent: 'remove 02-22', nextPatch: 'apply 03-01' }],
+    ['is undone after the patch was taken off on day 22', startInWeek(3, skipPeriod('02-20 12:00'), recordOff('02-22 09:00'), undoSkip('02-22 09:05')), '02-24 12:00', { level: 'protected', reason: 'patchFree' }],
+    ['is undone on the day of a patch in the break', startInWeek(4, skipWithPatch('02-25 12:00'), undoSkip('02-25 13:00')), '02-25 13:00', { nextEvent: 'remove 02-25', nextPatch: 'apply 03-01' }],
+    ['cannot be undone on day 2', startInWeek(3, skipPeriod('02-20 12:00')), '02-23 00:00', { canUndoSkip: false }],
+    ['cannot be undone after a restart', startInWeek(2, skipPeriod('02-16 12:00'), recordPatch('02-22 09:00')), '02-22 10:00', { canUndoSkip: false }],
+  ]);
+});
+
+// prettier-ignore
+describe('a pending mode change', () => {
+  testScenarios([
+    ['leaves the active cycle', startInWeek(3, chooseContinuousMode), '02-22 12:00', { mode: '21/7', nextEvent: 'remove 02-22' }],
+    ['applies at the rollover', startInWeek(3, chooseContinuousMode), '03-01 12:00', { mode: '28/0', nextEvent: 'apply 03-01' }],
+    ['applies at a restart', startInWeek(2, chooseContinuousMode, recordPatch('02-19 12:00')), '02-19 12:00', { mode: '28/0' }],
+    ['is pending again after that restart is undone', startInWeek(2, chooseContinuousMode, recordPatch('02-19 12:00'), undoRecord), '03-01 12:00', { mode: '28/0', cycleDay: 1 }],
+    ['survives a clock that goes back', startInWeek(3, chooseContinuousMode, openApp('03-02 12:00'), openApp('02-20 12:00')), '03-01 12:00', { mode: '28/0', cycleCount: 2 }],
+  ]);
+});
+
+// prettier-ignore
+describe('adjusting the cycle day', () => {
+  testScenarios([
+    ['leaves an event due today pending', startInWeek(1, adjustToDay('02-03 12:00', 8)), '02-03 12:00', { level: 'actionDue' }],
+    ['counts a change recorded today', startInWeek(2, adjustToDay('02-08 12:00', 15)), '02-08 12:00', { level: 'protected', nextEvent: 'remove 02-15' }],
+    ['keeps a detachment open', startInWeek(1, recordOff('02-04 10:00'), adjustToDay('02-06 12:00', 9)), '02-06 12:00', { level: 'reduced' }],
+    ['moves the backup period of onboarding', onboardWith({ answer: 'other' }, adjustToDay('02-05 12:00', 2)), '02-05 12:00', { backupUntil: '02-11 09:00' }],
+    ['keeps that backup period when day 1 becomes today', onboardWith({ answer: 'other' }, adjustToDay('02-05 12:00', 1), recordPatch('02-05 13:00')), '02-05 13:00', { backupUntil: '02-12 13:00' }],
+    ['cancels a planned skip', startInWeek(3, skipPeriod('02-17 12:00'), adjustToDay('02-18 12:00', 19)), '02-18 12:00', { nextEvent: 'remove 02-21', canUndoSkip: false }],
+    ['merges a cycle that is left with no days', startInWeek(1, recordPatch('02-11 10:00'), adjustToDay('02-12 12:00', 20)), '02-12 12:00', { cycleCount: 1, cycleDay: 20 }],
+    ['treats a removal in a patch week as a detachment', startInWeek(4, adjustToDay('02-24 12:00', 11)), '02-24 12:00', { level: 'reduced' }],
+  ]);
+});
+
+// prettier-ignore
+describe('a clock that goes back', () => {
+  testScenarios([
+    ['drops the cycles that began by rollover', startInWeek(4, openApp('05-20 12:00')), '02-25 12:00', { level: 'protected', cycleDay: 25, cycleCount: 1 }],
+    ['shows day 1 on the day before a recorded start', startInWeek(4, recordPatch('03-01 09:00')), '02-28 23:00', { cycleDay: 1, cycleCount: 2 }],
+  ]);
+});
