@@ -78,6 +78,13 @@ const patchEventSchema = v.object({
   applicationSite: v.nullable(siteSchema),
 });
 
+const patchEventsSchema = v.array(
+  v.pipe(
+    patchEventSchema,
+    v.check(({ type, doneAt }) => doneAt !== null || (type !== 'detach' && type !== 'replace')),
+  ),
+);
+
 const dayEntrySchema = v.object({
   date: localDateSchema,
   wellbeing: v.nullable(v.picklist(WELLBEING_LEVELS)),
@@ -112,7 +119,7 @@ export const appDataSchema = v.object({
   /** In date order. The last one is active. */
   cycles: v.array(cycleSchema),
   /** The done events are in `doneAt` order. */
-  events: v.array(patchEventSchema),
+  events: patchEventsSchema,
   /** In date order. */
   dayEntries: v.array(dayEntrySchema),
   settings: settingsSchema,
@@ -120,7 +127,7 @@ export const appDataSchema = v.object({
   undoSnapshot: v.nullable(
     v.object({
       cycles: v.array(cycleSchema),
-      events: v.array(patchEventSchema),
+      events: patchEventsSchema,
       mode: modeSchema,
       pendingModeChange: v.nullable(modeSchema),
     }),

@@ -7,6 +7,7 @@ import type {
   PermissionStatus,
   ReminderAction,
 } from '@services/reminderScheduler';
+import { DEFAULT_DATA } from './defaultData';
 
 export interface ScheduledReminder {
   notificationId: string;
@@ -35,6 +36,18 @@ export interface AppState {
 }
 
 export type AppStateStore = StoreApi<AppState>;
+
+export function createInitialState(time: TimeContext): AppState {
+  return {
+    loadStatus: 'loading',
+    loadError: null,
+    data: DEFAULT_DATA,
+    time,
+    delivery: null,
+    scheduledReminders: [],
+    queuedActions: [],
+  };
+}
 
 export type DeliveryProblem = 'blocked' | 'schedulingFailed' | 'mayBeLate';
 

@@ -2,9 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import { MINUTE_MS } from '@domain/dates';
 import type { AppData } from '@domain/schemas';
 import type { Services } from '@services/types';
-import type { AppState } from './appState';
+import { createInitialState } from './appState';
 import { createDataController } from './dataController';
-import { DEFAULT_DATA } from './defaultData';
 import { createEntryActions } from './entryActions';
 import { createFileActions } from './fileActions';
 import { createLockController } from './lockController';
@@ -20,15 +19,7 @@ export type AppStore = ReturnType<typeof createAppStore>;
 
 export function createAppStore(services: Services) {
   const { appLifecycle, clock, reminderScheduler } = services;
-  const store = createStore<AppState>(() => ({
-    loadStatus: 'loading',
-    loadError: null,
-    data: DEFAULT_DATA,
-    time: clock.getTime(),
-    delivery: null,
-    scheduledReminders: [],
-    queuedActions: [],
-  }));
+  const store = createStore(() => createInitialState(clock.getTime()));
   const lock = createLockController(services);
   const reminders = createReminderSynchronizer(services, store);
   const controller = createDataController(services, store, reminders);
@@ -50,10 +41,7 @@ export function createAppStore(services: Services) {
       }
     },
 
-    async deleteAllData(): Promise<void> {
-      await controller.deleteAll();
-      await lock.discardPin();
-    },
+    deleteAllData: () => lock.removeLock(controller.deleteAll),
   };
 
   function pollClock(): void {

@@ -23,7 +23,7 @@ export interface DataController {
   deleteAll: () => Promise<void>;
   /** Reads the time zone again, rolls over and reschedules. */
   refresh: () => Promise<void>;
-  /** Publishes the current time, and refreshes if the date or the UTC offset has changed. */
+  /** Publishes the current time, and refreshes on a new date, a new offset or an earlier time. */
   advanceTime: () => Promise<void>;
 }
 
@@ -39,7 +39,7 @@ function affectsReminders(previous: AppData, next: AppData): boolean {
 }
 
 export function createDataController(
-  { clock, logger, storage }: Services,
+  { clock, logger, storage }: Pick<Services, 'clock' | 'logger' | 'storage'>,
   store: AppStateStore,
   reminders: ReminderSynchronizer,
 ): DataController {
@@ -134,7 +134,12 @@ export function createDataController(
     const current = clock.getTime();
     const hasOffsetChanged =
       current.timeZone.getOffset(current.now) !== previous.timeZone.getOffset(previous.now);
-    if (hasOffsetChanged || getToday(current) !== getToday(previous)) {
+    // After the clock is set back, a reminder that had passed can be in the future again.
+    if (
+      hasOffsetChanged ||
+      current.now < previous.now ||
+      getToday(current) !== getToday(previous)
+    ) {
       await refresh();
     } else {
       store.setState({ time: { ...previous, now: current.now } });

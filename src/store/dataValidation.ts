@@ -26,14 +26,18 @@ export class DataError extends Error {
   }
 }
 
-/** Validates stored or exported data. Throws a `DataError` that names the first fault. */
-export function parseAppData(schemaVersion: unknown, input: unknown): AppData {
+export function assertSchemaVersion(schemaVersion: unknown): void {
   if (typeof schemaVersion === 'number' && schemaVersion > SCHEMA_VERSION) {
     throw new DataError('newerVersion');
   }
   if (schemaVersion !== SCHEMA_VERSION) {
     throw new DataError('invalidValue', 'schemaVersion');
   }
+}
+
+/** Validates stored or exported data. Throws a `DataError` that names the first fault. */
+export function parseAppData(schemaVersion: unknown, input: unknown): AppData {
+  assertSchemaVersion(schemaVersion);
   const result = v.safeParse(appDataSchema, input, { abortEarly: true });
   if (!result.success) {
     throw new DataError('invalidValue', v.getDotPath(result.issues[0]) ?? 'data');

@@ -25,10 +25,11 @@ export interface LockController {
   load: () => Promise<void>;
   /** Counts an attempt, and unlocks if `pin` is correct. Rejects when the keychain is unreadable. */
   verifyPin: (pin: string) => Promise<boolean>;
+  /** This and `disableLock` reject while the app is locked. */
   setPin: (pin: string) => Promise<void>;
   disableLock: () => Promise<void>;
-  /** Completes switching the lock off once `APP_LOCK_KEY` is removed. Never rejects. */
-  discardPin: () => Promise<void>;
+  /** Runs `removeKeys`, which must remove `APP_LOCK_KEY`, then deletes the PIN. Works while locked. */
+  removeLock: (removeKeys: () => Promise<void>) => Promise<void>;
   handleLifecycleChange: (state: LifecycleState) => void;
   /** Runs `task`, which may background the app without the usual timeout applying. */
   runSystemDialog: <Result>(task: () => Promise<Result>) => Promise<Result>;
@@ -57,6 +58,15 @@ export function createLockController({
   const saveAttempts = (attempts: PinAttempts) =>
     storage.setMany({ [APP_LOCK_KEY]: JSON.stringify(attempts) });
 
+  function assertStatus(...expectedStatuses: LockState['status'][]): void {
+    const { status } = store.getState();
+    if (!expectedStatuses.includes(status)) {
+      throw new Error(
+        `Expected lock status ${expectedStatuses.join(' or ')}, but it is ${status}.`,
+      );
+    }
+  }
+
   async function readPin(): Promise<string> {
     const pin = await secretStorage.readSecret();
     if (pin === null) {
@@ -81,6 +91,8 @@ export function createLockController({
   }
 
   async function verifyPin(pin: string): Promise<boolean> {
+    // In any other status `attempts` is not the stored count, and saving it would reset the delay.
+    assertStatus('locked', 'unlocked');
     const { now } = clock.getTime();
     const previous = store.getState().attempts;
     if (getRemainingRetryDelay(previous, now) > 0) {
@@ -99,6 +111,7 @@ export function createLockController({
   }
 
   async function setPin(pin: string): Promise<void> {
+    assertStatus('off', 'unlocked');
     await secretStorage.writeSecret(pin);
     if (store.getState().status === 'off') {
       await saveAttempts(NO_FAILED_ATTEMPTS);
@@ -106,7 +119,8 @@ export function createLockController({
     }
   }
 
-  async function discardPin(): Promise<void> {
+  async function removeLock(removeKeys: () => Promise<void>): Promise<void> {
+    await removeKeys();
     store.setState({ status: 'off', attempts: NO_FAILED_ATTEMPTS });
     await secretStorage.deleteSecret().catch((error: unknown) => {
       logger.logError('deleteSecret', error);
@@ -138,10 +152,10 @@ export function createLockController({
     setPin: (pin) => enqueue(setPin, pin),
     disableLock: () =>
       enqueue(async () => {
-        await storage.removeMany([APP_LOCK_KEY]);
-        await discardPin();
+        assertStatus('off', 'unlocked');
+        await removeLock(() => storage.removeMany([APP_LOCK_KEY]));
       }),
-    discardPin,
+    removeLock: (removeKeys) => enqueue(removeLock, removeKeys),
     handleLifecycleChange,
     async runSystemDialog(task) {
       openDialogCount += 1;

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { appDataSchema, SCHEMA_VERSION, type AppData } from '@domain/schemas';
 import type { KeyValueStorage } from '@services/types';
-import { DataError, parseAppData } from './dataValidation';
+import { assertSchemaVersion, DataError, parseAppData } from './dataValidation';
+import { DEFAULT_DATA } from './defaultData';
 
 /** Android cannot read back a value of about 2 MB. */
 export const MAX_COLLECTION_BYTES = 1_900_000;
@@ -11,7 +12,7 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 const COLLECTION_KEYS = v.keyof(appDataSchema).options;
 const DATA_KEYS = ['schemaVersion', ...COLLECTION_KEYS];
 export const SCHEDULED_REMINDERS_KEY = 'scheduledReminders';
-export const APP_LOCK_KEY = 'appLock';
+export const APP_LOCK_KEY = 'pinAttempts';
 
 function parseValue(key: string, text: string | null | undefined): unknown {
   try {
@@ -28,8 +29,9 @@ export async function loadState(storage: KeyValueStorage): Promise<AppData | nul
     return null;
   }
   const schemaVersion = parseValue('schemaVersion', texts.schemaVersion);
-  const storedKeys = COLLECTION_KEYS.filter((key) => texts[key] !== null);
-  const collections = storedKeys.map((key) => [key, parseValue(key, texts[key])] as const);
+  // A newer version may store other keys, or text that is not JSON.
+  assertSchemaVersion(schemaVersion);
+  const collections = COLLECTION_KEYS.map((key) => [key, parseValue(key, texts[key])] as const);
   return parseAppData(schemaVersion, Object.fromEntries(collections));
 }
 
@@ -42,21 +44,34 @@ function serializeCollection(key: string, value: unknown): string {
   return text;
 }
 
-/** Writes the collections that differ from `storedData` (all when it is null) atomically. */
+/** Throws a `DataError` if `loadState` would refuse `data`. Unchanged values are not checked. */
+function assertLoadable(storedData: AppData | null, data: AppData, changedKeys: string[]): void {
+  const storedEntries = storedData?.dayEntries ?? [];
+  // Comparing at both ends also recognises the entries that an insertion or deletion has shifted.
+  const shift = storedEntries.length - data.dayEntries.length;
+  const dayEntries = data.dayEntries.filter(
+    (entry, index) => entry !== storedEntries[index] && entry !== storedEntries[index + shift],
+  );
+  const changesOnlyEntries = changedKeys.every((key) => key === 'dayEntries');
+  parseAppData(SCHEMA_VERSION, { ...(changesOnlyEntries ? DEFAULT_DATA : data), dayEntries });
+}
+
+/**
+ * Writes the collections that differ from `storedData` (all when it is null) atomically. Rejects,
+ * writing nothing, when the result could not be loaded again.
+ */
 export async function saveState(
   storage: KeyValueStorage,
   storedData: AppData | null,
   data: AppData,
 ): Promise<void> {
-  const entries = COLLECTION_KEYS.filter((key) => data[key] !== storedData?.[key]).map(
-    (key) => [key, serializeCollection(key, data[key])] as const,
-  );
-  if (entries.length > 0) {
-    await storage.setMany({
-      schemaVersion: String(SCHEMA_VERSION),
-      ...Object.fromEntries(entries),
-    });
+  const changedKeys = COLLECTION_KEYS.filter((key) => data[key] !== storedData?.[key]);
+  if (changedKeys.length === 0) {
+    return;
   }
+  assertLoadable(storedData, data, changedKeys);
+  const entries = changedKeys.map((key) => [key, serializeCollection(key, data[key])] as const);
+  await storage.setMany({ schemaVersion: String(SCHEMA_VERSION), ...Object.fromEntries(entries) });
 }
 
 export function deleteState(storage: KeyValueStorage): Promise<void> {
