@@ -52,11 +52,18 @@ function countProjectedCycles(cycles: Cycle[], lastDate: LocalDate): number {
   return Math.min(PROJECTED_CYCLE_COUNT, Math.max(0, Math.ceil(dayCount / CYCLE_DAY_COUNT)));
 }
 
+/** Returns the projected cycles that overlap the range, and their events. */
+function projectRange(schedule: Schedule, { firstDate, lastDate }: DateRange) {
+  const projectedCycles = projectCycles(schedule, countProjectedCycles(schedule.cycles, lastDate));
+  const firstIndex = projectedCycles.findLastIndex(({ startDate }) => startDate <= firstDate);
+  const precedingCycle = projectedCycles[firstIndex - 1] ?? getActiveCycle(schedule.cycles);
+  const cycles = projectedCycles.slice(Math.max(0, firstIndex));
+  return { cycles, events: projectEvents({ ...schedule, cycles: [precedingCycle] }, cycles) };
+}
+
 /** Describes each day from `firstDate` to `lastDate` inclusive, recorded or projected. */
-export function buildCalendarDays(
-  history: History,
-  { firstDate, lastDate }: DateRange,
-): CalendarDay[] {
+export function buildCalendarDays(history: History, range: DateRange): CalendarDay[] {
+  const { firstDate, lastDate } = range;
   const days = Array.from(
     { length: countDaysBetween(firstDate, lastDate) + 1 },
     (_, index): CalendarDay => ({
@@ -67,12 +74,11 @@ export function buildCalendarDays(
       entry: undefined,
     }),
   );
-  const daysByDate = new Map(days.map((day) => [day.date, day]));
-  const projectedCycles = projectCycles(history, countProjectedCycles(history.cycles, lastDate));
+  const projection = projectRange(history, range);
 
-  const cycles = [...history.cycles, ...projectedCycles].filter(
-    (cycle) => cycle.startDate <= lastDate && getCycleEndDate(cycle) >= firstDate,
-  );
+  const cycles = history.cycles
+    .concat(projection.cycles)
+    .filter((cycle) => cycle.startDate <= lastDate && getCycleEndDate(cycle) >= firstDate);
   for (const cycle of cycles) {
     const startIndex = countDaysBetween(firstDate, cycle.startDate);
     for (let cycleDay = getCycleLength(cycle); cycleDay >= 1; cycleDay -= 1) {
@@ -83,11 +89,14 @@ export function buildCalendarDays(
       }
     }
   }
-  for (const event of [...history.events, ...projectEvents(history, projectedCycles)]) {
-    daysByDate.get(getEventDate(event))?.events.push(event);
+  for (const event of history.events.concat(projection.events)) {
+    const date = getEventDate(event);
+    if (date >= firstDate && date <= lastDate) {
+      days[countDaysBetween(firstDate, date)]?.events.push(event);
+    }
   }
   for (const entry of getEntriesBetween(history.dayEntries, firstDate, lastDate)) {
-    const day = daysByDate.get(entry.date);
+    const day = days[countDaysBetween(firstDate, entry.date)];
     if (day) {
       day.entry = entry;
     }
@@ -107,7 +116,7 @@ export function getMonth(date: LocalDate): CalendarMonth {
 }
 
 export function addMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
-  const date = new Date(month);
+  const date = new Date(`${month}-01`);
   date.setUTCMonth(date.getUTCMonth() + monthCount);
   return getMonth(date.toISOString());
 }

@@ -8,7 +8,14 @@ export const DAY_MS = 24 * HOUR_MS;
 // Arithmetic runs in UTC, where every day has 24 hours.
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  const result = new Date(Date.parse(date) + dayCount * DAY_MS);
+  if (Number.isNaN(result.getTime())) {
+    throw new RangeError(`Cannot add dayCount ${dayCount} to date "${date}".`);
+  }
+  // Joining the fields takes less than half the time of `toISOString`.
+  const year = String(result.getUTCFullYear()).padStart(4, '0');
+  const month = String(result.getUTCMonth() + 1).padStart(2, '0');
+  return `${year}-${month}-${String(result.getUTCDate()).padStart(2, '0')}`;
 }
 
 /** Returns `to` minus `from` in days. */

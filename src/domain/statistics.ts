@@ -1,6 +1,6 @@
 import type { History } from './calendar';
 import { getCycleEndDate, getPhase, PHASES, type Phase } from './cycles';
-import { countDaysBetween } from './dates';
+import { DAY_MS } from './dates';
 import { getEntriesBetween } from './dayEntries';
 import { CYCLE_DAY_COUNT } from './limits';
 import { FLOW_LEVELS, type Cycle, type DayEntry } from './schemas';
@@ -47,26 +47,28 @@ function hasMeasurement({ wellbeing, flow }: DayEntry): boolean {
   return wellbeing !== null || flow !== null;
 }
 
-function computeMean(
-  entries: DayEntry[],
-  getValue: (entry: DayEntry) => number | null,
-): Mean | null {
-  let sum = 0;
-  let dayCount = 0;
-  for (const entry of entries) {
-    const value = getValue(entry);
-    if (value !== null) {
-      sum += value;
-      dayCount += 1;
-    }
-  }
+function createMean(sum: number, dayCount: number): Mean | null {
   return dayCount === 0 ? null : { value: sum / dayCount, dayCount };
 }
 
 function computeAverages(entries: DayEntry[]): Averages {
+  let wellbeingSum = 0;
+  let wellbeingCount = 0;
+  let flowSum = 0;
+  let flowCount = 0;
+  for (const { wellbeing, flow } of entries) {
+    if (wellbeing !== null) {
+      wellbeingSum += wellbeing;
+      wellbeingCount += 1;
+    }
+    if (flow !== null) {
+      flowSum += FLOW_LEVELS.indexOf(flow);
+      flowCount += 1;
+    }
+  }
   return {
-    wellbeing: computeMean(entries, ({ wellbeing }) => wellbeing),
-    flow: computeMean(entries, ({ flow }) => (flow === null ? null : FLOW_LEVELS.indexOf(flow))),
+    wellbeing: createMean(wellbeingSum, wellbeingCount),
+    flow: createMean(flowSum, flowCount),
   };
 }
 
@@ -76,8 +78,9 @@ export function computeStatistics(history: History, range: CycleRange): Statisti
   const entriesByPhase = new Map(PHASES.map((phase): [Phase, DayEntry[]] => [phase, []]));
   for (const cycle of cycles) {
     const entries = getEntriesBetween(history.dayEntries, cycle.startDate, getCycleEndDate(cycle));
+    const startTime = Date.parse(cycle.startDate);
     for (const entry of entries.filter(hasMeasurement)) {
-      const cycleDay = Math.min(CYCLE_DAY_COUNT, countDaysBetween(cycle.startDate, entry.date) + 1);
+      const cycleDay = Math.min(CYCLE_DAY_COUNT, (Date.parse(entry.date) - startTime) / DAY_MS + 1);
       entriesByCycleDay[cycleDay - 1]?.push(entry);
       entriesByPhase.get(getPhase(cycle.mode, cycleDay))?.push(entry);
     }
