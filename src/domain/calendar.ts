@@ -61,19 +61,24 @@ function projectRange(schedule: Schedule, { firstDate, lastDate }: DateRange) {
   return { cycles, events: projectEvents({ ...schedule, cycles: [precedingCycle] }, cycles) };
 }
 
+/** Returns the days of the range with their entries, and with no position or event yet. */
+function createDays(dayEntries: DayEntry[], { firstDate, lastDate }: DateRange): CalendarDay[] {
+  const entries = getEntriesBetween(dayEntries, firstDate, lastDate);
+  const days: CalendarDay[] = [];
+  const dayCount = countDaysBetween(firstDate, lastDate) + 1;
+  let entryIndex = 0;
+  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
+    const date = addDays(firstDate, dayIndex);
+    const entry = entries[entryIndex]?.date === date ? entries[entryIndex++] : undefined;
+    days.push({ date, position: null, events: [], isExpectedPeriod: false, entry });
+  }
+  return days;
+}
+
 /** Describes each day from `firstDate` to `lastDate` inclusive, recorded or projected. */
 export function buildCalendarDays(history: History, range: DateRange): CalendarDay[] {
   const { firstDate, lastDate } = range;
-  const days = Array.from(
-    { length: countDaysBetween(firstDate, lastDate) + 1 },
-    (_, index): CalendarDay => ({
-      date: addDays(firstDate, index),
-      position: null,
-      events: [],
-      isExpectedPeriod: false,
-      entry: undefined,
-    }),
-  );
+  const days = createDays(history.dayEntries, range);
   const projection = projectRange(history, range);
 
   const cycles = history.cycles
@@ -93,12 +98,6 @@ export function buildCalendarDays(history: History, range: DateRange): CalendarD
     const date = getEventDate(event);
     if (date >= firstDate && date <= lastDate) {
       days[countDaysBetween(firstDate, date)]?.events.push(event);
-    }
-  }
-  for (const entry of getEntriesBetween(history.dayEntries, firstDate, lastDate)) {
-    const day = days[countDaysBetween(firstDate, entry.date)];
-    if (day) {
-      day.entry = entry;
     }
   }
   return days;
@@ -134,11 +133,10 @@ export function buildCalendarMonth(
   const leadingCount =
     (getWeekdayIndex(firstDate) - history.settings.firstWeekday + WEEK_DAY_COUNT) % WEEK_DAY_COUNT;
   const weekCount = Math.ceil((leadingCount + days.length) / WEEK_DAY_COUNT);
-  return Array.from({ length: weekCount }, (_week, weekIndex) =>
-    Array.from(
-      { length: WEEK_DAY_COUNT },
-      (_day, dayIndex) => days[weekIndex * WEEK_DAY_COUNT + dayIndex - leadingCount] ?? null,
-    ),
+  const cells = new Array<CalendarDay | null>(weekCount * WEEK_DAY_COUNT).fill(null);
+  cells.splice(leadingCount, days.length, ...days);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    cells.slice(weekIndex * WEEK_DAY_COUNT, (weekIndex + 1) * WEEK_DAY_COUNT),
   );
 }
 
