@@ -23,6 +23,13 @@ export function getActiveCycle(cycles: Cycle[]): Cycle {
   return cycle;
 }
 
+/** Returns the cycle that contains `date`, or the nearest one when `date` lies outside `cycles`. */
+export function getNearestCycle(cycles: Cycle[], date: LocalDate): Cycle {
+  return (
+    cycles.findLast(({ startDate }) => startDate <= date) ?? getActiveCycle(cycles.slice(0, 1))
+  );
+}
+
 export function updateActiveCycle(cycles: Cycle[], changes: Partial<Cycle>): Cycle[] {
   return [...cycles.slice(0, -1), { ...getActiveCycle(cycles), ...changes }];
 }

@@ -13,11 +13,20 @@ import {
 export type DoneEvent = PatchEvent & { doneAt: Timestamp };
 export type PendingEvent = PatchEvent & { type: ScheduledEventType; doneAt: null };
 
-export function createEvent<Type extends PatchEvent['type']>(
-  fields: Pick<PatchEvent, 'id' | 'cycleId' | 'dueAt'> & { type: Type },
-): PatchEvent & { type: Type; doneAt: null } {
+export function createEvent<Type extends PatchEvent['type']>({
+  id,
+  cycleId,
+  type,
+  dueAt,
+}: Pick<PatchEvent, 'id' | 'cycleId' | 'dueAt'> & { type: Type }): PatchEvent & {
+  type: Type;
+  doneAt: null;
+} {
   return {
-    ...fields,
+    id,
+    cycleId,
+    type,
+    dueAt,
     doneAt: null,
     late: false,
     eventSource: null,

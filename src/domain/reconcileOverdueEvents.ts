@@ -2,7 +2,9 @@ import type { LocalDate } from './dates';
 import {
   appendEvent,
   getDueDate,
+  getEventDate,
   getPendingEvents,
+  isDone,
   isDoneNewPatch,
   isNewPatch,
   markDone,
@@ -23,9 +25,15 @@ export function getUnconfirmedEvents(events: PatchEvent[], today: LocalDate): Pe
   const earlierEvents = getPendingEvents(events)
     .filter((event) => getDueDate(event) <= today)
     .slice(0, -1);
-  return earlierEvents.some(isNewPatch) && getPatchState(events) !== 'detached'
-    ? earlierEvents
-    : [];
+  const firstPatch = earlierEvents.find(isNewPatch);
+  if (!firstPatch || getPatchState(events) === 'detached') {
+    return [];
+  }
+  // A removal recorded after that due date shows that the previous patch was still on.
+  const latestEvent = events.findLast(isDone);
+  const isContradicted =
+    latestEvent?.type === 'remove' && getEventDate(latestEvent) > getDueDate(firstPatch);
+  return isContradicted ? [] : earlierEvents;
 }
 
 /** Returns the overdue events up to the last apply or change, which a detachment asks about. */
@@ -48,10 +56,10 @@ export function reconcileOverdueEvents(
     const doneAt = Math.max(earliestTime, toInstant(event.dueAt, time.timeZone));
     const inferredEvent = markDone(event, doneAt, 'inferred', time.timeZone);
     // The start method of an inferred first patch is unknown, so it needs a backup period.
-    const isFirstPatch = !events.some(isDoneNewPatch);
+    const needsBackup = !events.some(isDoneNewPatch) || event.backupContraceptionEndsAt !== null;
     events = appendEvent(
       events,
-      isFirstPatch ? startBackupPeriod(inferredEvent, false, time.timeZone) : inferredEvent,
+      needsBackup ? startBackupPeriod(inferredEvent, false, time.timeZone) : inferredEvent,
     );
   }
   return { ...schedule, events };

@@ -1,4 +1,4 @@
-import { getActiveCycle, updateActiveCycle } from './cycles';
+import { getNearestCycle, updateActiveCycle } from './cycles';
 import { getLaterDate, type LocalDate } from './dates';
 import {
   appendEvent,
@@ -20,7 +20,12 @@ import { findBackupPeriod, findProtectionLapse } from './protectionStatus';
 import { assertRecordTime } from './recordTime';
 import { restartCycle } from './restartCycle';
 import { rollOverCycles } from './rollover';
-import { dropCyclesAfter, type Schedule, type ScheduleContext } from './schedule';
+import {
+  dropCyclesAfter,
+  isScheduledRemovalOf,
+  type Schedule,
+  type ScheduleContext,
+} from './schedule';
 import type { PatchEvent } from './schemas';
 import { toLocalDate, toWallTime, type Instant, type TimeZone } from './time';
 
@@ -50,7 +55,8 @@ function reopenEarlyRemoval(
 ): Schedule {
   const removal = schedule.events.findLast(isDone);
   if (
-    removal?.type !== 'remove' ||
+    !removal ||
+    !isScheduledRemovalOf(getNearestCycle(schedule.cycles, date), removal) ||
     getPatchState(schedule.events) !== 'patchFree' ||
     date > getEventDate(removal) ||
     date >= getDueDate(removal)
@@ -109,47 +115,27 @@ function findBackupCause(
   return detachment ? findBackupPeriod(events, getDoneTime(detachment)) : null;
 }
 
-/** Records a new patch, judged at `input.doneAt`. Throws when that time is out of range. */
-export function recordNewPatch(
-  originalSchedule: Schedule,
-  input: NewPatchInput,
-  context: ScheduleContext,
-): NewPatchResult {
-  const { timeZone, createId } = context;
-  assertRecordTime(originalSchedule, input.doneAt, context);
-  const date = toLocalDate(input.doneAt, timeZone);
-  const before = input.isSkip
-    ? originalSchedule
-    : reopenEarlyRemoval(originalSchedule, date, context);
-  const effect = getNewPatchEffect(before.events, input, timeZone);
-  const keepsSchedule = effect === 'completion' || effect === 'replacement';
-  const schedule = keepsSchedule ? before : restartCycle(before, date, effect === 'skip', createId);
-
-  const cycle =
-    schedule.cycles.findLast(({ startDate }) => startDate <= date) ??
-    getActiveCycle(schedule.cycles);
-  const lastDueDate = getLaterDate(date, cycle.startDate);
-  const isDue = (event: PatchEvent) => isPending(event) && getDueDate(event) <= lastDueDate;
-  const scheduledEvent = getPendingEvents(schedule.events).findLast(
-    (event) => isDue(event) && isNewPatch(event),
-  );
-  const dueAt = toWallTime(input.doneAt, timeZone);
-  const doneEvent = markDone(
-    scheduledEvent ?? createEvent({ id: createId(), cycleId: cycle.id, type: 'replace', dueAt }),
-    input.doneAt,
-    'recorded',
-    timeZone,
-  );
-  const backupCause = findBackupCause(before.events, doneEvent, effect, input);
-  const event = backupCause
-    ? startBackupPeriod(doneEvent, backupCause.isAfterLapse, timeZone)
-    : doneEvent;
-
-  const events = closeSupersededEvents(appendEvent(schedule.events, event), lastDueDate, effect);
-  return { schedule: rollOverCycles({ ...schedule, events }, context), effect, event };
+/** Completes the latest apply or change due by `dueDate`, or else creates a replacement. */
+function createDoneEvent(
+  { cycles, events }: Schedule,
+  doneAt: Instant,
+  dueDate: LocalDate,
+  { timeZone, createId }: ScheduleContext,
+): PatchEvent {
+  const event =
+    getPendingEvents(events).findLast(
+      (pending) => isNewPatch(pending) && getDueDate(pending) <= dueDate,
+    ) ??
+    createEvent({
+      id: createId(),
+      cycleId: getNearestCycle(cycles, dueDate).id,
+      type: 'replace',
+      dueAt: toWallTime(doneAt, timeZone),
+    });
+  return markDone(event, doneAt, 'recorded', timeZone);
 }
 
-/** A skip cancels the removal. A replacement closes nothing. Otherwise overdue events are missed. */
+/** A replacement closes nothing. A skip cancels the removal. Otherwise overdue events are missed. */
 function closeSupersededEvents(
   events: PatchEvent[],
   date: LocalDate,
@@ -162,4 +148,35 @@ function closeSupersededEvents(
   return effect === 'skip'
     ? events.filter((event) => !isSuperseded(event))
     : events.map((event) => (isSuperseded(event) ? { ...event, isMissed: true } : event));
+}
+
+/** Records a new patch, judged at `input.doneAt`. Throws when that time is out of range. */
+export function recordNewPatch(
+  originalSchedule: Schedule,
+  input: NewPatchInput,
+  context: ScheduleContext,
+): NewPatchResult {
+  const { timeZone, createId } = context;
+  assertRecordTime(originalSchedule, input.doneAt, context);
+  const date = toLocalDate(input.doneAt, timeZone);
+  const judgedSchedule = input.isSkip
+    ? originalSchedule
+    : reopenEarlyRemoval(originalSchedule, date, context);
+
+  const effect = getNewPatchEffect(judgedSchedule.events, input, timeZone);
+  const schedule =
+    effect === 'completion' || effect === 'replacement'
+      ? judgedSchedule
+      : restartCycle(judgedSchedule, date, effect === 'skip', createId);
+
+  // A `date` before the first cycle, as after westward travel, counts as its day 1.
+  const dueDate = getLaterDate(date, getNearestCycle(schedule.cycles, date).startDate);
+  const doneEvent = createDoneEvent(schedule, input.doneAt, dueDate, context);
+  const backupCause = findBackupCause(judgedSchedule.events, doneEvent, effect, input);
+  const event = backupCause
+    ? startBackupPeriod(doneEvent, backupCause.isAfterLapse, timeZone)
+    : doneEvent;
+
+  const events = closeSupersededEvents(appendEvent(schedule.events, event), dueDate, effect);
+  return { schedule: rollOverCycles({ ...schedule, events }, context), effect, event };
 }

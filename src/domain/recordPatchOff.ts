@@ -1,4 +1,9 @@
-import { getActiveCycle, getEndDateAfterRemoval, updateActiveCycle } from './cycles';
+import {
+  getActiveCycle,
+  getEndDateAfterRemoval,
+  getNearestCycle,
+  updateActiveCycle,
+} from './cycles';
 import { HOUR_MS } from './dates';
 import {
   appendEvent,
@@ -13,7 +18,14 @@ import { getPatchState } from './patchState';
 import { assertRecordTime, getEarliestRecordTime } from './recordTime';
 import { rollOverCycles } from './rollover';
 import { dropCyclesAfter, type Schedule, type ScheduleContext } from './schedule';
-import { toInstant, toLocalDate, toWallTime, type Instant, type TimeZone } from './time';
+import {
+  getDatePart,
+  toInstant,
+  toLocalDate,
+  toWallTime,
+  type Instant,
+  type TimeZone,
+} from './time';
 
 export interface PatchOffResult {
   schedule: Schedule;
@@ -63,9 +75,7 @@ function recordDetachment(
 ): PatchOffResult {
   const { timeZone } = context;
   const dueAt = toWallTime(doneAt ?? context.now, timeZone);
-  const cycle =
-    schedule.cycles.findLast(({ startDate }) => startDate <= dueAt) ??
-    getActiveCycle(schedule.cycles);
+  const cycle = getNearestCycle(schedule.cycles, getDatePart(dueAt));
   const event = createEvent({ id: context.createId(), cycleId: cycle.id, type: 'detach', dueAt });
   const detachment = {
     ...markDone(event, doneAt ?? getEarliestRecordTime(schedule, context), 'recorded', timeZone),

@@ -1,6 +1,6 @@
-import { createCycle, getActiveCycle, updateActiveCycle } from './cycles';
+import { createCycle, getActiveCycle, getNearestCycle, updateActiveCycle } from './cycles';
 import { addDays, type LocalDate } from './dates';
-import { getDueDate, getPendingEvents, isPending } from './events';
+import { getDueDate, getPendingEvents, isDone, isPending } from './events';
 import { getPatchState } from './patchState';
 import {
   createScheduledEvents,
@@ -22,9 +22,21 @@ export function moveActiveCycleStart(cycles: Cycle[], startDate: LocalDate): Cyc
   ];
 }
 
+/** Makes the cycle of `date` the active one. It takes over the done events of later cycles. */
+function mergeCyclesAfter(schedule: Schedule, date: LocalDate): Schedule {
+  const { id: cycleId } = getNearestCycle(schedule.cycles, date);
+  const laterCycles = schedule.cycles.filter(({ startDate }) => startDate > date);
+  const events = schedule.events.map((event) =>
+    isDone(event) && laterCycles.some(({ id }) => id === event.cycleId)
+      ? { ...event, cycleId }
+      : event,
+  );
+  return dropCyclesAfter({ ...schedule, events }, date);
+}
+
 /**
  * Makes `date` day 1 of the active cycle, for a new patch on that date. A cycle that has had no
- * patch yet is moved, and keeps its first event's `dueAt` so that the report shows the delay.
+ * patch yet is moved. A late start keeps its `dueAt`, so that the report shows the delay.
  */
 export function restartCycle(
   originalSchedule: Schedule,
@@ -32,15 +44,14 @@ export function restartCycle(
   skippedPeriod: boolean,
   createId: IdGenerator,
 ): Schedule {
-  const schedule = dropCyclesAfter(originalSchedule, date);
+  const schedule = mergeCyclesAfter(originalSchedule, date);
   const { cycles, events, settings } = schedule;
   const cycle = getActiveCycle(cycles);
-  if (date <= cycle.startDate) {
-    return schedule;
-  }
-
   const pendingEvents = getPendingEvents(events).filter(({ cycleId }) => cycleId === cycle.id);
   const firstEvent = pendingEvents.find((event) => getDueDate(event) <= cycle.startDate);
+  if (date === cycle.startDate || (date < cycle.startDate && !firstEvent)) {
+    return schedule;
+  }
   if (!firstEvent) {
     const endedSchedule = { ...schedule, cycles: updateActiveCycle(cycles, { skippedPeriod }) };
     const firstEventType = getPatchState(events) === 'on' ? 'change' : 'apply';
@@ -48,12 +59,14 @@ export function restartCycle(
   }
 
   const movedCycles = moveActiveCycleStart(cycles, date);
-  const [, ...laterEvents] = createScheduledEvents(
+  const scheduledEvents = createScheduledEvents(
     getActiveCycle(movedCycles),
     'apply',
     settings.reminderTime,
     createId,
   );
+  const movedEvents =
+    date > cycle.startDate ? [firstEvent, ...scheduledEvents.slice(1)] : scheduledEvents;
   const otherEvents = events.filter((event) => event.cycleId !== cycle.id || !isPending(event));
-  return { cycles: movedCycles, events: [...otherEvents, firstEvent, ...laterEvents], settings };
+  return { cycles: movedCycles, events: [...otherEvents, ...movedEvents], settings };
 }

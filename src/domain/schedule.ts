@@ -16,7 +16,14 @@ import {
   type PendingEvent,
 } from './events';
 import { REMOVAL_DAY } from './limits';
-import type { AppData, Cycle, CycleMode, ScheduledEventType, Settings } from './schemas';
+import type {
+  AppData,
+  Cycle,
+  CycleMode,
+  PatchEvent,
+  ScheduledEventType,
+  Settings,
+} from './schemas';
 import { createWallTime, type TimeContext, type TimeOfDay } from './time';
 
 export type Schedule = Pick<AppData, 'cycles' | 'events' | 'settings'>;
@@ -61,6 +68,11 @@ export function createScheduledEvents(
     const dueAt = createWallTime(getDateOfCycleDay(cycle, cycleDay), reminderTime);
     return createEvent({ id: createId(), cycleId: cycle.id, type, dueAt });
   });
+}
+
+/** Returns false for a recorded removal that an adjustment has left on another day of `cycle`. */
+export function isScheduledRemovalOf(cycle: Cycle, event: PatchEvent): boolean {
+  return event.type === 'remove' && getDueDate(event) === getDateOfCycleDay(cycle, REMOVAL_DAY);
 }
 
 /** Ends the active cycle the day before `startDate`, deleting its events that are not due by then. */

@@ -9,10 +9,16 @@ import {
 import { getLaterDate, type LocalDate } from './dates';
 import { createEvent, getDoneTime, getEventDate, isDone, isNewPatch, isPending } from './events';
 import { CYCLE_DAY_COUNT, REMOVAL_DAY, WEEK_DAY_COUNT } from './limits';
-import { findDetachment } from './patchState';
+import { findDetachment, getPatchState } from './patchState';
 import { recordPatchOff } from './recordPatchOff';
 import { rollOverCycles } from './rollover';
-import { getNextMode, setModes, type Schedule, type ScheduleContext } from './schedule';
+import {
+  getNextMode,
+  isScheduledRemovalOf,
+  setModes,
+  type Schedule,
+  type ScheduleContext,
+} from './schedule';
 import type { Cycle, PatchEvent } from './schemas';
 import { createWallTime, getToday } from './time';
 
@@ -30,10 +36,8 @@ export function getSkipMethod({ cycles, events }: Schedule, today: LocalDate): S
   if (!hasPatchFreeWeek(cycle) || cycleDay < REMOVAL_DAY - WEEK_DAY_COUNT) {
     return null;
   }
-  const isRemoved = events.some(
-    (event) => event.cycleId === cycle.id && event.type === 'remove' && isDone(event),
-  );
-  return cycleDay <= REMOVAL_DAY && !isRemoved ? 'planned' : 'newPatch';
+  const isRemovalPending = events.some((event) => isPendingRemovalOf(cycle, event));
+  return cycleDay <= REMOVAL_DAY && isRemovalPending ? 'planned' : 'newPatch';
 }
 
 export function skipPeriod(schedule: Schedule, context: ScheduleContext): Schedule {
@@ -89,7 +93,11 @@ function reclassifyDetachment(schedule: Schedule, context: ScheduleContext): Sch
     return schedule;
   }
   const events = schedule.events.filter((event) => event !== detachment);
-  return recordPatchOff({ ...schedule, events }, getDoneTime(detachment), context).schedule;
+  if (getPatchState(events) !== 'on' || getDoneTime(detachment) > context.now) {
+    return schedule;
+  }
+  const result = recordPatchOff({ ...schedule, events }, getDoneTime(detachment), context);
+  return result.effect === 'detachment' ? schedule : result.schedule;
 }
 
 export function undoSkip(schedule: Schedule, context: ScheduleContext): Schedule {
@@ -100,9 +108,7 @@ export function undoSkip(schedule: Schedule, context: ScheduleContext): Schedule
   const hasBegun = !getActiveCycle(schedule.cycles).skippedPeriod;
   const { cycles, events, settings } = hasBegun ? mergeIntoPreviousCycle(schedule) : schedule;
   const cycle = getActiveCycle(cycles);
-  const doneRemoval = events.find(
-    (event) => event.cycleId === cycle.id && event.type === 'remove' && isDone(event),
-  );
+  const doneRemoval = events.find((event) => isDone(event) && isScheduledRemovalOf(cycle, event));
   const endDate = doneRemoval ? getEndDateAfterRemoval(cycle, getEventDate(doneRemoval)) : null;
   const dueDate = getLaterDate(today, getDateOfCycleDay(cycle, REMOVAL_DAY));
   const dueAt = createWallTime(dueDate, settings.reminderTime);
@@ -114,5 +120,5 @@ export function undoSkip(schedule: Schedule, context: ScheduleContext): Schedule
     ],
     settings,
   };
-  return reclassifyDetachment(restoredSchedule, context);
+  return rollOverCycles(reclassifyDetachment(restoredSchedule, context), context);
 }

@@ -1,11 +1,13 @@
 import { adjustCycleDay, findExceededRemovalDate } from '@domain/adjustCycleDay';
 import { HOUR_MS, type LocalDate } from '@domain/dates';
 import { findPendingEvent, getDoneTime, isDone, isDoneNewPatch } from '@domain/events';
+import { getPatchState } from '@domain/patchState';
 import { reconcileOverdueEvents } from '@domain/reconcileOverdueEvents';
 import { recordDueEvent, type DueEventResult } from '@domain/recordDueEvent';
 import { recordNewPatch, type NewPatchInput } from '@domain/recordNewPatch';
 import { recordPatchOff } from '@domain/recordPatchOff';
 import { SNOOZE_HOURS } from '@domain/reminderPlan';
+import { synchronizeCycles } from '@domain/rollover';
 import { skipPeriod, undoSkip } from '@domain/skipPeriod';
 import { startFirstCycle, type FirstCycleInput } from '@domain/startFirstCycle';
 import { getToday, toTimestamp, type Instant } from '@domain/time';
@@ -43,14 +45,24 @@ export function createScheduleActions({ commit }: DataController) {
       }),
 
     recordPatchOff: (doneAt: Instant | null) =>
-      commit((data, context) => applyRecord(data, recordPatchOff(data, doneAt, context).schedule)),
+      commit((data, context) => {
+        const isRepeated = getPatchState(data.events) !== 'on';
+        return isRepeated
+          ? data
+          : applyRecord(data, recordPatchOff(data, doneAt, context).schedule);
+      }),
 
     reconcileOverdueEvents: (lastDueDate: LocalDate) =>
       commit((data, context) =>
         applyRecord(data, reconcileOverdueEvents(data, lastDueDate, context)),
       ),
 
-    undoLatestRecord: () => commit((data, context) => undoLatestRecord(data, getToday(context))),
+    undoLatestRecord: () =>
+      commit((data, context) => {
+        const restoredData = undoLatestRecord(data, getToday(context));
+        // The restored active cycle can have ended since the snapshot.
+        return { ...restoredData, ...synchronizeCycles(restoredData, context) };
+      }),
 
     skipPeriod: () =>
       commit((data, context) => applyScheduleChange(data, skipPeriod(data, context))),
