@@ -8,7 +8,7 @@ import {
   pinAttemptsSchema,
   SYSTEM_DIALOG_TIMEOUT_MS,
   type PinAttempts,
-} from '@domain/appLock';
+} from '@domain/lockPolicy';
 import type { Instant } from '@domain/time';
 import type { LifecycleState, Services } from '@services/types';
 import { APP_LOCK_KEY } from './persistence';

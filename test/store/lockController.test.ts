@@ -1,4 +1,4 @@
-import { getRemainingRetryDelay, SYSTEM_DIALOG_TIMEOUT_MS } from '@domain/appLock';
+import { getRemainingRetryDelay, SYSTEM_DIALOG_TIMEOUT_MS } from '@domain/lockPolicy';
 import { createLockController, type LockController } from '@store/lockController';
 import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices';
 import { createOnboardedStore, loadStore } from '@test/support/StoreDriver';

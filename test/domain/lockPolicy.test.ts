@@ -1,4 +1,4 @@
-import { getRemainingRetryDelay } from '@domain/appLock';
+import { getRemainingRetryDelay } from '@domain/lockPolicy';
 import { DAY_MS, HOUR_MS } from '@domain/dates';
 
 const lastFailedAt = Date.parse('2027-02-01T09:00:00Z');
