@@ -1,0 +1,90 @@
+import { useEffect, useRef, type ReactNode, type Ref } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@hooks/useTheme';
+import { layout } from '@theme/layout';
+import { spacing } from '@theme/metrics';
+
+/** Keeps a focused field's label in view above the field. */
+const FIELD_LABEL_OFFSET = 48;
+
+interface FullScreenProps {
+  header?: ReactNode;
+  /** Stays visible under the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  isCentered?: boolean;
+  children: ReactNode;
+}
+
+function useFocusedFieldScroll(): { scrollRef: Ref<ScrollView>; contentRef: Ref<View> } {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const input = TextInput.State.currentlyFocusedInput() as ReturnType<
+        typeof TextInput.State.currentlyFocusedInput
+      > | null;
+      if (contentRef.current) {
+        input?.measureLayout(contentRef.current, (_left, top) => {
+          scrollRef.current?.scrollTo({ y: Math.max(0, top - FIELD_LABEL_OFFSET) });
+        });
+      }
+    });
+    return () => {
+      subscription.remove();
+    };
+  }, []);
+  return { scrollRef, contentRef };
+}
+
+/** A screen without the tab bar. */
+export function FullScreen({ header, footer, isCentered, children }: FullScreenProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { scrollRef, contentRef } = useFocusedFieldScroll();
+  return (
+    <View
+      style={[
+        layout.fill,
+        {
+          backgroundColor: colors.background,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        {header !== undefined && <View style={styles.header}>{header}</View>}
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, isCentered && styles.centeredContent]}
+          >
+            {children}
+          </View>
+        </ScrollView>
+        {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  scrollContent: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  centeredContent: { justifyContent: 'center' },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+});
