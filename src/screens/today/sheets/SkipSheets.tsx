@@ -1,0 +1,95 @@
+import { Callout } from '@components/ui/Callout';
+import { ConfirmationSheet } from '@components/ui/ConfirmationSheet';
+import { useToastPresenter } from '@components/ui/ToastHost';
+import { getActiveCycle, getDateOfCycleDay } from '@domain/cycles';
+import { getDueDate } from '@domain/events';
+import { REMOVAL_DAY } from '@domain/limits';
+import { undoSkip } from '@domain/skipPeriod';
+import { getTodaySummary } from '@domain/todaySummary';
+import { useAppStore, useCurrentDate, useInitialData } from '@hooks/useAppStore';
+import { useAsyncAction } from '@hooks/useAsyncAction';
+import { useTimeFormatter } from '@hooks/useTimeFormatter';
+import { useToastAction } from '@hooks/useToastAction';
+import { commonText } from '@i18n/common';
+import { formatEvent, skipText } from '@i18n/record';
+import { usePreviewContext } from './usePreviewContext';
+
+interface SkipSheetProps {
+  onClose: () => void;
+}
+
+export function PlannedSkipSheet({ onClose }: SkipSheetProps) {
+  const { actions } = useAppStore();
+  const { cycles } = useInitialData();
+  const today = useCurrentDate();
+  const showToast = useToastPresenter();
+  const runAction = useToastAction();
+  const { run, errorMessage } = useAsyncAction();
+
+  function saveSkip() {
+    run(async () => {
+      await actions.skipPeriod();
+      onClose();
+      showToast({
+        message: skipText.saved,
+        onUndo() {
+          runAction(actions.undoSkip);
+        },
+      });
+    });
+  }
+
+  return (
+    <ConfirmationSheet
+      title={skipText.title}
+      confirmLabel={commonText.save}
+      errorMessage={errorMessage}
+      onConfirm={saveSkip}
+      onClose={onClose}
+    >
+      <Callout
+        tone="info"
+        message={skipText.formatPlan(getDateOfCycleDay(getActiveCycle(cycles), REMOVAL_DAY), today)}
+      />
+      {cycles.at(-2)?.skippedPeriod && <Callout message={skipText.consecutiveNote} />}
+    </ConfirmationSheet>
+  );
+}
+
+export function UndoSkipSheet({ onClose }: SkipSheetProps) {
+  const { actions } = useAppStore();
+  const data = useInitialData();
+  const context = usePreviewContext();
+  const formatter = useTimeFormatter();
+  const showToast = useToastPresenter();
+  const { run, errorMessage } = useAsyncAction();
+  const summary = getTodaySummary(undoSkip(data, context), context);
+
+  function saveUndo() {
+    run(async () => {
+      await actions.undoSkip();
+      onClose();
+      showToast({ message: skipText.undone });
+    });
+  }
+
+  return (
+    <ConfirmationSheet
+      title={skipText.undoTitle}
+      confirmLabel={commonText.save}
+      errorMessage={errorMessage}
+      onConfirm={saveUndo}
+      onClose={onClose}
+    >
+      {summary && (
+        <Callout
+          tone="info"
+          message={skipText.formatUndoPlan(
+            formatEvent(summary.nextEvent, formatter),
+            getDueDate(summary.nextPatchEvent),
+          )}
+        />
+      )}
+    </ConfirmationSheet>
+  );
+}

@@ -1,0 +1,23 @@
+import { useToastPresenter } from '@components/ui/ToastHost';
+import { useAppStore } from '@hooks/useAppStore';
+import { useToastAction } from '@hooks/useToastAction';
+import { recordText } from '@i18n/record';
+
+/** Returns the function that acknowledges a saved record with a haptic and an undoable toast. */
+export function useRecordFeedback(): (message: string) => void {
+  const { actions, services } = useAppStore();
+  const showToast = useToastPresenter();
+  const runAction = useToastAction();
+  return (message) => {
+    services.haptics.triggerConfirmation();
+    showToast({
+      message,
+      onUndo() {
+        runAction(async () => {
+          await actions.undoLatestRecord();
+          showToast({ message: recordText.undone });
+        });
+      },
+    });
+  };
+}
