@@ -1,0 +1,41 @@
+import type { CalendarDay } from '@domain/calendar';
+import type { LocalDate } from '@domain/dates';
+import { hasBleeding } from '@domain/dayEntries';
+import { isUnfulfilled } from '@domain/eventOutcome';
+import { isNewPatch } from '@domain/events';
+
+/** In the order of the legend. */
+export const DAY_MARKS = [
+  'patchDay',
+  'newPatch',
+  'patchFreeDay',
+  'removal',
+  'expectedPeriod',
+  'problem',
+  'flow',
+  'note',
+  'wellbeing',
+] as const;
+
+export type DayMark = (typeof DAY_MARKS)[number];
+
+export function isPatchDay(day: CalendarDay | null | undefined): boolean {
+  return (day?.position?.phase ?? 'patchFree') !== 'patchFree';
+}
+
+export function getDayMarks(day: CalendarDay, today: LocalDate): DayMark[] {
+  const { position, events, isExpectedPeriod, entry } = day;
+  const fulfilledEvents = events.filter((event) => !isUnfulfilled(event, today));
+  const hasMark: Record<DayMark, boolean> = {
+    patchDay: isPatchDay(day),
+    patchFreeDay: position?.phase === 'patchFree',
+    newPatch: fulfilledEvents.some(isNewPatch),
+    removal: fulfilledEvents.some(({ type }) => type === 'remove'),
+    problem: events.some((event) => event.type === 'detach' || isUnfulfilled(event, today)),
+    expectedPeriod: isExpectedPeriod,
+    flow: hasBleeding(entry),
+    note: entry !== undefined && entry.note.trim() !== '',
+    wellbeing: entry !== undefined && entry.wellbeing !== null,
+  };
+  return DAY_MARKS.filter((mark) => hasMark[mark]);
+}
