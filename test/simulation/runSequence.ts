@@ -81,7 +81,7 @@ export async function runSequence(sequence: Sequence, coverage: Coverage): Promi
   } catch (error) {
     const { cycles, events } = simulation.data;
     const state = JSON.stringify({ cycles: cycles.slice(-3), events: events.slice(-10) });
-    throw new Error(`A check failed after:\n${trace.join('\n')}\n${state}`, { cause: error });
+    throw new Error([String(error), ...trace, state].join('\n'), { cause: error });
   }
   incrementCount(coverage, 'sequence');
   if (simulation.data.cycles.length >= 12) {

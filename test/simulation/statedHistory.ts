@@ -30,7 +30,12 @@ export function createAdjustedHistory(
   statedFacts: WearFact[],
   wearStartDay: DayNumber,
 ): WearHistory {
-  const records = facts.filter(({ isRecorded }) => isRecorded);
+  // Of two consecutive removals, the first was overridden by an earlier adjustment.
+  const records = facts
+    .filter(({ isRecorded }) => isRecorded)
+    .filter(
+      ({ type }, index, allRecords) => type === 'on' || allRecords[index + 1]?.type !== 'off',
+    );
   const detachment = state.offFact?.isRecorded && state.offFact.isDetachment ? state.offFact : null;
   const uncoveredFacts = statedFacts.filter(
     ({ type, day, time }) =>

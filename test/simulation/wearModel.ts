@@ -34,6 +34,8 @@ export interface WearHistory {
 
 export interface WearState {
   patch: WearFact | null;
+  /** After westward travel a patch can be dated before the one it replaces, but lasts no less. */
+  latestPatchDay: DayNumber;
   offFact: WearFact | null;
   wearStartDay: DayNumber;
   /** The last day on which a new patch ends the latest break in time. */
@@ -49,7 +51,7 @@ export type BreakPlan = (day: DayNumber) => boolean;
 
 /** A break needs both a plan for one and wear up to day 21. A patch counts for 7 days at most. */
 function tryStartBreak(state: WearState, offDay: DayNumber, isBreakPlanned: BreakPlan): boolean {
-  const breakStartDay = Math.min(offDay, (state.patch?.day ?? Infinity) + 7);
+  const breakStartDay = Math.min(offDay, state.latestPatchDay + 7);
   if (isBreakPlanned(breakStartDay) && breakStartDay - state.wearStartDay >= 20) {
     state.breakEndDay = breakStartDay + 7;
   }
@@ -90,6 +92,7 @@ function applyNewPatch(state: WearState, fact: WearFact): void {
   if (state.hasLapsed) {
     state.breakEndDay = -Infinity;
   }
+  state.latestPatchDay = Math.max(state.latestPatchDay, fact.day);
   Object.assign(state, { patch: fact, offFact: null, isInBreak: false, hasLapsed: false });
 }
 
@@ -108,6 +111,13 @@ export function replayHistory(
 ): WearState {
   const state: WearState = {
     patch: null,
+    latestPatchDay: Math.max(
+      wearStartDay,
+      ...facts
+        .slice(0, firstFactIndex)
+        .filter(({ type }) => type === 'on')
+        .map(({ day }) => day),
+    ),
     offFact: null,
     wearStartDay,
     breakEndDay: -Infinity,
