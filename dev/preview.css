@@ -42,7 +42,7 @@ body {
   .phone {
     width: 390px;
     height: min(844px, 100dvh - 32px);
-    border-radius: 32px;
+    border-radius: 24px;
     box-shadow: 0 12px 48px #0003;
   }
   .panel {

@@ -26,3 +26,8 @@ export function isUnfulfilled(event: PatchEvent, today: LocalDate): boolean {
   const outcome = getEventOutcome(event, today);
   return outcome === 'missed' || outcome === 'overdue';
 }
+
+/** Returns whether `event` is a detachment or was never done. */
+export function isIncident(event: PatchEvent, today: LocalDate): boolean {
+  return event.type === 'detach' || isUnfulfilled(event, today);
+}

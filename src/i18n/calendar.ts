@@ -17,7 +17,7 @@ export const calendarText = {
     expectedPeriod: 'Expected period',
     flow: 'Logged flow',
     note: 'Note',
-    wellbeing: 'Wellbeing',
+    otherEntry: 'Other entry',
     problem: 'Missed or came off',
   },
   formatPeriodDates({ firstDate, lastDate }: DateRange): string {

@@ -18,7 +18,7 @@ export const dayEntryText = {
   patchDay: 'Patch day',
   patchFreeDay: 'Patch-free day',
   expectedPeriod: 'Expected period',
-  expectedPeriodDetail: 'An estimate. Your bleed may come earlier or later.',
+  expectedPeriodDetail: 'It may come earlier or later',
   nothingDue: 'Nothing is due',
   futureNote: 'You can add wellbeing, flow and a note once this day has come.',
   notProjected: 'Too far ahead to plan',

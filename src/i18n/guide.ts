@@ -114,7 +114,7 @@ export const guideTopics: Record<GuideTopicId, GuideTopic> = {
   },
   application: {
     title: 'Where and how to apply',
-    summary: 'Clean, dry skin and a new spot each week',
+    summary: 'Dry skin, and a new spot each week',
     sections: [
       {
         title: 'Where',

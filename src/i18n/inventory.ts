@@ -14,8 +14,9 @@ export const inventoryText = {
   addFullBox: `Add a box of ${PATCHES_PER_BOX}`,
   boxAdded: `${PATCHES_PER_BOX} patches added`,
   stopCounting: 'Stop counting',
-  formatCountLeft: (count: number) => `${formatCount(count, 'patch', 'patches')} left`,
-  formatRunOut: (date: LocalDate) => `You’ll have none for ${formatDate(date, 'short')}`,
+  formatCountLeft: (count: number) =>
+    count === 0 ? 'No patches left' : `${formatCount(count, 'patch', 'patches')} left`,
+  formatRunOut: (date: LocalDate) => `None for ${formatDate(date, 'short')}`,
   formatRefill: (date: LocalDate) => `Order more by ${formatDate(date, 'short')}.`,
   refillNow: 'Time to order more.',
 };

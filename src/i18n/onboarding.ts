@@ -7,7 +7,7 @@ export const onboardingText = {
   start: 'Start',
   welcomeTitle: 'Welcome to Sennight',
   welcomeMessage: 'Your weekly patch, taken care of.',
-  reminderBenefit: 'Reminders that keep quiet about why',
+  reminderBenefit: 'Discreet reminders, right on time',
   statusBenefit: 'Know if you’re protected, at a glance',
   privacyBenefit: 'No account. It all stays on your phone',
   modeTitle: 'How do you wear your patch?',
@@ -19,8 +19,7 @@ export const onboardingText = {
   startMethodQuestion: 'How did you start?',
   scheduleQuestion: 'Have you kept to your schedule since?',
   remindersTitle: 'When should we remind you?',
-  remindersMessage:
-    'On the days when your patch needs you, and twice more if you haven’t recorded it.',
+  remindersMessage: 'On the day that it’s due, with a follow-up if you haven’t recorded it.',
   permissionNote:
     'Next, your phone asks whether Sennight may send notifications. Reminders can’t appear without that.',
   formatProgress: (step: number, stepCount: number) => `Step ${step} of ${stepCount}`,

@@ -62,7 +62,7 @@ export const skipText = {
   undone: 'Skip undone',
   undoTitle: 'Undo the skip?',
   withPatchMessage:
-    'Put on a new patch now, then save. Bleeding may still come, because your break has already begun.',
+    'Put on a new patch now, then save. This late in the cycle, bleeding may still come.',
   consecutiveNote: `The Evra leaflet allows at most ${MAX_CONSECUTIVE_PATCHES} patches in a row without a break. Ask your prescriber whether more is right for you.`,
   formatPlan: (startDate: LocalDate, today: LocalDate) =>
     `Change your patch **${formatDay(startDate, today)}** instead of taking it off. A new cycle starts that day, with no break. You can undo this until that day ends.`,

@@ -7,7 +7,10 @@ export const statisticsText = {
   range: 'Range',
   empty: 'Log wellbeing or flow to see statistics.',
   logToday: 'Log today',
-  chartHint: 'Average for each cycle day. Touch one to see it.',
+  chartNote: 'Charts show the average for each cycle day. Touch one to see its value.',
+  shadingNote: 'The patch-free week is shaded.',
+  formatChartHint: (measure: 'wellbeing' | 'flow', column: string) =>
+    `${measure === 'wellbeing' ? 'Lowest' : 'Heaviest'} on average: ${column}`,
   nothingLogged: 'Nothing logged',
   earlier: 'Earlier',
   phaseTitle: 'Averages per phase',
@@ -17,7 +20,7 @@ export const statisticsText = {
   formatSampleSize: ({ dayCount }: Mean) => formatCount(dayCount, 'day'),
   formatWellbeing: ({ value }: Mean) =>
     `${wellbeingLabel[WELLBEING_LEVELS[Math.round(value) - 1] ?? 3]} (${value.toFixed(1)})`,
-  formatFlow({ value }: Mean): string {
+  formatFlow: ({ value }: Mean): string => {
     const level = FLOW_LEVELS[Math.round(value)] ?? 'none';
     return level === 'none' && value > 0 ? 'Mostly none' : flowLabel[level];
   },

@@ -18,7 +18,7 @@ export function createFileActions(
   const saveFile = (file: OutputFile) => lock.runSystemDialog(() => fileDialogs.saveFile(file));
 
   return {
-    async exportData(): Promise<boolean> {
+    exportData: async (): Promise<boolean> => {
       const { now, timeZone } = clock.getTime();
       const exportedAt = toTimestamp(now, timeZone);
       const data = mergeSettings(store.getState().data, { lastExportedAt: exportedAt });
@@ -44,7 +44,7 @@ export function createFileActions(
       return saveFile({ name: `sennight-${today}.csv`, mimeType: 'text/csv', text });
     },
 
-    async exportRawData(): Promise<boolean> {
+    exportRawData: async (): Promise<boolean> => {
       const name = `sennight-stored-text-${getToday(clock.getTime())}.txt`;
       return saveFile({ name, mimeType: 'text/plain', text: await readRawState(storage) });
     },

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { findPendingEvent } from '@domain/events';
+import { findDetachment } from '@domain/patchState';
 import { planReminders, type PlannedReminder } from '@domain/reminderPlan';
 import type { AppData, Settings } from '@domain/schemas';
 import { toTimestamp } from '@domain/time';
@@ -37,6 +38,7 @@ export function createReminderSynchronizer(
 ): ReminderSynchronizer {
   const { reminderScheduler: scheduler, clock, logger, storage } = services;
   const enqueue = pLimit(1);
+  let wasDetached = false;
 
   /** Resolves with undefined after logging a failure, so that the remaining calls still run. */
   async function attempt<Result>(
@@ -58,6 +60,20 @@ export function createReminderSynchronizer(
         await scheduler.cancelReminder(notificationId);
       }
     });
+  }
+
+  /** A detachment's reminder has no `eventKey`, so such reminders go when a detachment ends. */
+  async function dismissOutdated({ events, settings }: AppData): Promise<void> {
+    const isDetached = findDetachment(events) !== undefined;
+    const hasDetachmentEnded = wasDetached && !isDetached;
+    wasDetached = isDetached;
+    await dismissDisplayed(
+      (eventKey) =>
+        settings.remindersOn &&
+        (eventKey === null
+          ? !hasDetachmentEnded
+          : findPendingEvent(events, eventKey) !== undefined),
+    );
   }
 
   async function scheduleAll(data: AppData) {
@@ -87,7 +103,7 @@ export function createReminderSynchronizer(
     if (loadStatus !== 'ready') {
       return;
     }
-    const { remindersOn, soundId, onboarded } = data.settings;
+    const { soundId, onboarded } = data.settings;
     const permission = await attempt('getPermissionStatus', scheduler.getPermissionStatus);
     const restrictions = await attempt('getDeliveryRestrictions', () =>
       scheduler.getDeliveryRestrictions(soundId),
@@ -95,10 +111,7 @@ export function createReminderSynchronizer(
     const cancellation = await attempt('cancelAllReminders', scheduler.cancelAllReminders);
     // Scheduling does not depend on the permission, so granting it in the system settings suffices.
     const { scheduledReminders, hasFailed } = await scheduleAll(data);
-    await dismissDisplayed(
-      (eventKey) =>
-        remindersOn && (eventKey === null || findPendingEvent(data.events, eventKey) !== undefined),
-    );
+    await dismissOutdated(data);
     store.setState({
       scheduledReminders,
       delivery: {

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollReset } from '@hooks/useScrollReset';
 import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/metrics';
@@ -20,11 +21,13 @@ interface FullScreenProps {
   /** Stays visible under the scrolling content, and above the keyboard. */
   footer?: ReactNode;
   isCentered?: boolean;
+  /** A new value scrolls back to the top. */
+  scrollResetKey?: string;
   children: ReactNode;
 }
 
-function useFocusedFieldScroll(): { scrollRef: Ref<ScrollView>; contentRef: Ref<View> } {
-  const scrollRef = useRef<ScrollView>(null);
+/** Returns the ref of the content view, whose focused field is scrolled above the keyboard. */
+function useFocusedFieldScroll(scrollRef: RefObject<ScrollView | null>): RefObject<View | null> {
   const contentRef = useRef<View>(null);
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
@@ -40,15 +43,22 @@ function useFocusedFieldScroll(): { scrollRef: Ref<ScrollView>; contentRef: Ref<
     return () => {
       subscription.remove();
     };
-  }, []);
-  return { scrollRef, contentRef };
+  }, [scrollRef]);
+  return contentRef;
 }
 
 /** A screen without the tab bar. */
-export function FullScreen({ header, footer, isCentered, children }: FullScreenProps) {
+export function FullScreen({
+  header,
+  footer,
+  isCentered,
+  scrollResetKey,
+  children,
+}: FullScreenProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { scrollRef, contentRef } = useFocusedFieldScroll();
+  const scrollRef = useScrollReset(scrollResetKey);
+  const contentRef = useFocusedFieldScroll(scrollRef);
   return (
     <View
       style={[

@@ -161,7 +161,7 @@ const styles = StyleSheet.create({
   overlay: { justifyContent: 'flex-end', overflow: 'hidden' },
   closing: { pointerEvents: 'none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  header: { paddingHorizontal: 20, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  header: { paddingHorizontal: 20, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   scrollView: { flexGrow: 0, flexShrink: 1 },
   section: { gap: spacing.md, paddingHorizontal: 20 },
   footer: { gap: spacing.sm, paddingTop: spacing.lg },

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,10 +8,13 @@ import { commonText } from '@i18n/common';
 import { layout } from '@theme/layout';
 import { radii, sizes, spacing } from '@theme/metrics';
 import { AppText } from './AppText';
+import { Glyph } from './Glyph';
 import { ScalingPressable } from './ScalingPressable';
 
 const BRIEF_TIMEOUT_MS = 3000;
 const EXTENDED_TIMEOUT_MS = 8000;
+/** Undo can appear under the finger, so the second half of a double tap must not reach it. */
+const UNDO_GUARD_MS = 400;
 
 interface ToastContent {
   message: string;
@@ -32,7 +36,16 @@ interface ToastViewProps extends ToastContent {
 
 function ToastView({ message, isError, onUndo, onDismiss }: ToastViewProps) {
   const { colors } = useTheme();
-  const bottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.xl;
+  const bottom = useSafeAreaInsets().bottom + sizes.tabBar + spacing.md;
+  const [isUndoGuarded, setIsUndoGuarded] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => {
+      setIsUndoGuarded(false);
+    }, UNDO_GUARD_MS);
+    return () => {
+      clearTimeout(timeoutId);
+    };
+  }, []);
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [spacing.lg, 0] });
   return (
@@ -40,9 +53,15 @@ function ToastView({ message, isError, onUndo, onDismiss }: ToastViewProps) {
       style={[
         layout.row,
         styles.toast,
-        { bottom, opacity, backgroundColor: colors.inverseSurface, transform: [{ translateY }] },
+        {
+          bottom,
+          opacity,
+          backgroundColor: isError ? colors.danger : colors.inverseSurface,
+          transform: [{ translateY }],
+        },
       ]}
     >
+      {isError && <Glyph icon={CircleAlert} color="onInverseSurface" />}
       <View accessible role={isError ? 'alert' : 'status'} style={styles.message}>
         <AppText color="onInverseSurface">{message}</AppText>
       </View>
@@ -52,7 +71,7 @@ function ToastView({ message, isError, onUndo, onDismiss }: ToastViewProps) {
             onDismiss();
             onUndo();
           }}
-          style={[layout.centered, styles.undo]}
+          style={[layout.centered, styles.undo, isUndoGuarded && styles.guarded]}
         >
           <AppText variant="bodyStrong" color="inversePrimary">
             {commonText.undo}
@@ -109,5 +128,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   message: { flex: 1, paddingVertical: spacing.md, pointerEvents: 'none' },
+  guarded: { pointerEvents: 'none' },
   undo: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
 });

@@ -68,6 +68,7 @@ export function OnboardingScreen() {
   return (
     <FullScreen
       isCentered={step === 'welcome'}
+      scrollResetKey={step}
       header={
         step === 'welcome' ? undefined : (
           <StepHeader stepIndex={visibleIndex} stepCount={STEPS.length} onBack={goBack} />

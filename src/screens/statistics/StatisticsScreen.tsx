@@ -4,6 +4,7 @@ import { DEFAULT_RANGE, RangeControl } from '@components/cycle/RangeControl';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { EmptyState } from '@components/ui/EmptyState';
+import { Footnote } from '@components/ui/Footnote';
 import { TabScreen } from '@components/ui/TabScreen';
 import { computeStatistics } from '@domain/statistics';
 import { useCurrentDate, useHistory } from '@hooks/useAppStore';
@@ -29,6 +30,9 @@ export function StatisticsScreen() {
         <>
           <ChartCard statistics={statistics} measure="wellbeing" />
           <ChartCard statistics={statistics} measure="flow" />
+          <Footnote
+            text={`${statisticsText.chartNote} ${statistics.hasPatchFreeWeek ? statisticsText.shadingNote : ''}`}
+          />
           <PhaseAverages statistics={statistics} />
         </>
       ) : (

@@ -30,7 +30,7 @@ function usePickerConversion({ mode, value, minimumDate, maximumDate }: DateTime
       maximumDate:
         maximumDate === undefined ? undefined : toDate(createWallTime(maximumDate, '23:59')),
     },
-    toPickedValue(date: Date): WallTime {
+    toPickedValue: (date: Date): WallTime => {
       const picked = toWallTime(date.getTime(), timeZone);
       return mode === 'date'
         ? createWallTime(getDatePart(picked), getTimePart(value))

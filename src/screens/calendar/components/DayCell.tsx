@@ -6,13 +6,13 @@ import { useTheme } from '@hooks/useTheme';
 import { describeDay } from '@i18n/dayEntry';
 import type { ColorName } from '@theme/colors';
 import { layout } from '@theme/layout';
-import { radii } from '@theme/metrics';
+import { radii, sizes } from '@theme/metrics';
 import { getDayMarks, type DayMark } from './dayMarks';
 import { MarkShape } from './MarkShape';
 
-const SHAPE_SIZE = 38;
+const SHAPE_SIZE = 36;
 const SURROUNDING_MARKS: DayMark[] = ['patchFreeDay', 'expectedPeriod', 'removal', 'newPatch'];
-const SMALL_MARKS: DayMark[] = ['problem', 'flow', 'wellbeing', 'note'];
+const SMALL_MARKS: DayMark[] = ['problem', 'flow', 'otherEntry', 'note'];
 
 function getNumberColor(marks: DayMark[]): ColorName {
   if (marks.includes('newPatch')) {
@@ -50,63 +50,53 @@ export function DayCell({ day, today, startsBand, endsBand, onPress }: DayCellPr
       onPress={() => {
         onPress(day);
       }}
-      style={({ pressed }) => [
-        dayCellStyles.cell,
-        marks.includes('patchDay') && { backgroundColor: colors.primaryContainer },
-        startsBand && styles.bandStart,
-        endsBand && styles.bandEnd,
-        pressed && styles.pressed,
-      ]}
+      style={({ pressed }) => [layout.fill, pressed && styles.pressed]}
     >
-      {visibleShapes.map((mark) => (
-        <View key={mark} style={styles.layer}>
-          <MarkShape mark={mark} size={SHAPE_SIZE} />
-        </View>
-      ))}
-      {isToday && (
-        <View style={[styles.layer, styles.today, { borderColor: colors.textPrimary }]} />
-      )}
-      <AppText
-        variant={isEmphasized ? 'bodyStrong' : 'body'}
-        color={getNumberColor(marks)}
-        isConstrained
+      <View
+        style={[
+          styles.band,
+          layout.centered,
+          marks.includes('patchDay') && { backgroundColor: colors.primaryContainer },
+          startsBand && styles.bandStart,
+          endsBand && styles.bandEnd,
+        ]}
       >
-        {Number(day.date.slice(8))}
-      </AppText>
-      {smallMarks.length > 0 && (
-        <View
-          style={[
-            styles.smallMarks,
-            layout.centered,
-            (visibleShapes.length > 0 || isToday) && { backgroundColor: colors.surface },
-          ]}
+        {visibleShapes.map((mark) => (
+          <View key={mark} style={styles.layer}>
+            <MarkShape mark={mark} size={SHAPE_SIZE} />
+          </View>
+        ))}
+        {isToday && (
+          <View style={[styles.layer, styles.today, { borderColor: colors.textPrimary }]} />
+        )}
+        <AppText
+          variant={isEmphasized ? 'bodyStrong' : 'body'}
+          color={getNumberColor(marks)}
+          isConstrained
         >
-          {smallMarks.map((mark) => (
-            <MarkShape key={mark} mark={mark} size={SHAPE_SIZE} />
-          ))}
-        </View>
-      )}
+          {Number(day.date.slice(8))}
+        </AppText>
+      </View>
+      <View style={[styles.smallMarks, layout.centered]}>
+        {smallMarks.map((mark) => (
+          <MarkShape key={mark} mark={mark} size={SHAPE_SIZE} />
+        ))}
+      </View>
     </Pressable>
   );
 }
 
-export const dayCellStyles = StyleSheet.create({
-  cell: { flex: 1, height: 48, alignItems: 'center', justifyContent: 'center' },
-});
-
 const styles = StyleSheet.create({
+  band: { height: sizes.touchTarget },
   bandStart: { borderTopLeftRadius: radii.control, borderBottomLeftRadius: radii.control },
   bandEnd: { borderTopRightRadius: radii.control, borderBottomRightRadius: radii.control },
   pressed: { opacity: 0.6 },
   layer: { position: 'absolute' },
-  today: { width: 46, height: 46, borderWidth: 2, borderRadius: radii.control },
-  smallMarks: {
-    position: 'absolute',
-    bottom: 1,
-    flexDirection: 'row',
-    gap: 2,
-    height: 12,
-    paddingHorizontal: 3,
-    borderRadius: radii.full,
+  today: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderWidth: 2,
+    borderRadius: radii.control,
   },
+  smallMarks: { flexDirection: 'row', gap: 3, height: 14, paddingBottom: 2 },
 });

@@ -8,6 +8,7 @@ import { DAY_MARKS, type DayMark } from './dayMarks';
 import { MarkShape } from './MarkShape';
 
 const SWATCH_SIZE = 16;
+const OCCASIONAL_MARKS: DayMark[] = ['problem', 'otherEntry'];
 const BREAK_MARKS: DayMark[] = ['patchFreeDay', 'removal', 'expectedPeriod'];
 
 interface LegendProps {
@@ -20,7 +21,8 @@ interface LegendProps {
 export function Legend({ visibleMarks, hasBreaks }: LegendProps) {
   const { colors } = useTheme();
   const isListed = (mark: DayMark) =>
-    visibleMarks.has(mark) || (BREAK_MARKS.includes(mark) ? hasBreaks : mark !== 'problem');
+    visibleMarks.has(mark) ||
+    (BREAK_MARKS.includes(mark) ? hasBreaks : !OCCASIONAL_MARKS.includes(mark));
   return (
     <View style={[styles.legend, { borderColor: colors.outline }]}>
       {DAY_MARKS.filter(isListed).map((mark) => (

@@ -28,7 +28,7 @@ function getShapeStyle(mark: Exclude<DayMark, 'flow'>, size: number, colors: Pal
       transform: [{ rotate: '45deg' }],
     },
     note: { ...dot, backgroundColor: colors.textSecondary },
-    wellbeing: { ...dot, borderWidth: 1.5, borderColor: colors.primary },
+    otherEntry: { ...dot, borderWidth: 1.5, borderColor: colors.primary },
   };
   return shapeStyles[mark];
 }

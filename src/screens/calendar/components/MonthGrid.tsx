@@ -5,7 +5,7 @@ import type { LocalDate } from '@domain/dates';
 import { formatDate } from '@i18n/format';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/metrics';
-import { DayCell, dayCellStyles } from './DayCell';
+import { DayCell } from './DayCell';
 import { isPatchDay } from './dayMarks';
 
 interface MonthGridProps {
@@ -18,8 +18,8 @@ export function MonthGrid({ weeks, today, onPressDay }: MonthGridProps) {
   // The second week of a month is always complete.
   const weekdayDates = weeks[1]?.flatMap((day) => day?.date ?? []);
   return (
-    <View style={styles.grid}>
-      <View aria-hidden style={styles.week}>
+    <View>
+      <View aria-hidden style={[styles.week, styles.weekdays]}>
         {weekdayDates?.map((date) => (
           <AppText
             key={date}
@@ -46,7 +46,7 @@ export function MonthGrid({ weeks, today, onPressDay }: MonthGridProps) {
                 onPress={onPressDay}
               />
             ) : (
-              <View key={index} style={dayCellStyles.cell} />
+              <View key={index} style={layout.fill} />
             ),
           )}
         </View>
@@ -56,6 +56,6 @@ export function MonthGrid({ weeks, today, onPressDay }: MonthGridProps) {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: spacing.xs + 1 },
+  weekdays: { paddingBottom: spacing.sm },
   week: { flexDirection: 'row' },
 });

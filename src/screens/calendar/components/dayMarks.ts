@@ -1,7 +1,7 @@
 import type { CalendarDay } from '@domain/calendar';
 import type { LocalDate } from '@domain/dates';
 import { hasBleeding } from '@domain/dayEntries';
-import { isUnfulfilled } from '@domain/eventOutcome';
+import { isIncident, isUnfulfilled } from '@domain/eventOutcome';
 import { isNewPatch } from '@domain/events';
 
 /** In the order of the legend. */
@@ -14,7 +14,7 @@ export const DAY_MARKS = [
   'problem',
   'flow',
   'note',
-  'wellbeing',
+  'otherEntry',
 ] as const;
 
 export type DayMark = (typeof DAY_MARKS)[number];
@@ -26,16 +26,18 @@ export function isPatchDay(day: CalendarDay | null | undefined): boolean {
 export function getDayMarks(day: CalendarDay, today: LocalDate): DayMark[] {
   const { position, events, isExpectedPeriod, entry } = day;
   const fulfilledEvents = events.filter((event) => !isUnfulfilled(event, today));
+  const hasNote = entry !== undefined && entry.note.trim() !== '';
   const hasMark: Record<DayMark, boolean> = {
     patchDay: isPatchDay(day),
     patchFreeDay: position?.phase === 'patchFree',
     newPatch: fulfilledEvents.some(isNewPatch),
     removal: fulfilledEvents.some(({ type }) => type === 'remove'),
-    problem: events.some((event) => event.type === 'detach' || isUnfulfilled(event, today)),
+    problem: events.some((event) => isIncident(event, today)),
     expectedPeriod: isExpectedPeriod,
     flow: hasBleeding(entry),
-    note: entry !== undefined && entry.note.trim() !== '',
-    wellbeing: entry !== undefined && entry.wellbeing !== null,
+    note: hasNote,
+    // Any other entry has this mark, so that every logged day shows without crowding the grid.
+    otherEntry: entry !== undefined && !hasNote && !hasBleeding(entry),
   };
   return DAY_MARKS.filter((mark) => hasMark[mark]);
 }

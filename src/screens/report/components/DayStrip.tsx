@@ -2,16 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import type { CalendarDay } from '@domain/calendar';
 import type { LocalDate } from '@domain/dates';
 import { hasBleeding } from '@domain/dayEntries';
-import { isUnfulfilled } from '@domain/eventOutcome';
+import { isIncident } from '@domain/eventOutcome';
 import { isDoneNewPatch } from '@domain/events';
 import { CYCLE_DAY_COUNT } from '@domain/limits';
 import { useTheme } from '@hooks/useTheme';
 import type { ColorName } from '@theme/colors';
 
 function getDayColor({ date, position, events, entry }: CalendarDay, today: LocalDate): ColorName {
-  if (
-    events.some((event) => event.late || event.type === 'detach' || isUnfulfilled(event, today))
-  ) {
+  if (events.some((event) => event.late || isIncident(event, today))) {
     return 'warning';
   }
   if (events.some(isDoneNewPatch)) {

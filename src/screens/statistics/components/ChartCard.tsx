@@ -91,7 +91,10 @@ export function ChartCard({ statistics, measure }: ChartCardProps) {
           describeColumn(highest),
         )
       : `${title}: ${statisticsText.nothingLogged}`;
-  const hint = lowest ? statisticsText.chartHint : statisticsText.nothingLogged;
+  const notableColumn = measure === 'wellbeing' ? lowest : highest;
+  const hint = notableColumn
+    ? statisticsText.formatChartHint(measure, notableColumn.label)
+    : statisticsText.nothingLogged;
 
   function selectColumn({ nativeEvent: { locationX } }: GestureResponderEvent) {
     const [nearest] = [...columns].sort(
@@ -117,7 +120,7 @@ export function ChartCard({ statistics, measure }: ChartCardProps) {
           <Svg width={width} height={PLOT_HEIGHT}>
             {breakX !== undefined && (
               <Rect
-                x={breakX - 6}
+                transform={`translate(${breakX - 6} 0)`}
                 width={width - breakX + 6}
                 height={PLOT_HEIGHT}
                 rx={radii.tag}

@@ -13,8 +13,7 @@ export function FlowBars({ columns }: { columns: ChartColumn[] }) {
     return (
       <Rect
         key={x}
-        x={x - BAR_WIDTH / 2}
-        y={getPlotY(mean.value) - ZERO_HEIGHT / 2}
+        transform={`translate(${x - BAR_WIDTH / 2} ${getPlotY(mean.value) - ZERO_HEIGHT / 2})`}
         width={BAR_WIDTH}
         height={height}
         rx={Math.min(BAR_WIDTH, height) / 2}

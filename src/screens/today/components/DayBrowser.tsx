@@ -14,9 +14,12 @@ import { phaseLabel } from '@i18n/labels';
 import { todayText } from '@i18n/today';
 import type { ColorName } from '@theme/colors';
 import { layout } from '@theme/layout';
+import { spacing } from '@theme/metrics';
 import { DayRing } from './DayRing';
 
-const LARGE_RING_SIZE = 190;
+const LARGE_RING_SIZE = 180;
+/** Keeps a two-digit day clear of the ring at every size. */
+const DAY_FONT_RATIO = 0.175;
 
 interface DayBrowserProps {
   history: History;
@@ -44,6 +47,7 @@ export function DayBrowser({
   const { cycle, cycleDay, phase } = position;
   const dayLabel = todayText.formatCycleDay(cycleDay);
   const lengthLabel = todayText.formatCycleLength(cycleDay);
+  const fontSize = Math.round(ringSize * DAY_FONT_RATIO);
   const isLarge = ringSize >= LARGE_RING_SIZE;
   const renderArrow = (step: 1 | -1) => (
     <IconButton
@@ -71,7 +75,11 @@ export function DayBrowser({
           alertColor={alertColor}
         />
         <SlideTransition position={date} style={layout.centered}>
-          <AppText variant={isLarge ? 'display' : 'screenTitle'} allowFontScaling={false}>
+          <AppText
+            variant="display"
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize + spacing.sm }}
+          >
             {dayLabel}
           </AppText>
           <AppText

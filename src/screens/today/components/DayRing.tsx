@@ -4,7 +4,7 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { createArcPath, getPointOnCircle } from '@components/ui/arcGeometry';
 import type { CalendarDay } from '@domain/calendar';
 import type { LocalDate } from '@domain/dates';
-import { isUnfulfilled } from '@domain/eventOutcome';
+import { isIncident } from '@domain/eventOutcome';
 import { isNewPatch } from '@domain/events';
 import { CYCLE_DAY_COUNT, WEEK_DAY_COUNT } from '@domain/limits';
 import { useAnimatedNumber } from '@hooks/useAnimatedNumber';
@@ -89,7 +89,7 @@ function DayMark({ day, today, alertColor }: DayMarkProps) {
   const { colors } = useTheme();
   const markColor = day.date <= today && isPatchDay(day) ? colors.onPrimary : colors.primary;
   const square = { x: -3.75, y: -3.75, width: 7.5, height: 7.5, rx: 2 };
-  if (day.events.some((event) => isUnfulfilled(event, today))) {
+  if (day.events.some((event) => isIncident(event, today))) {
     return (
       <>
         <Circle r={10} fill={colors[alertColor]} stroke={colors.surface} strokeWidth={2} />

@@ -36,6 +36,7 @@ export function NextActionCard({ summary, onRecord }: NextActionCardProps) {
   const { formatWallTime } = useTimeFormatter();
   const { patchState, nextEvent, today, status } = summary;
   const dueKind = getDueKind(summary);
+  const dueTone = status.level === 'protected' ? 'warning' : statusAppearance[status.level].tone;
   const dueDate = getDueDate(nextEvent);
   const isUnscheduled = patchState === 'detached' || (dueKind !== null && dueDate > today);
   const eventType = patchState === 'detached' ? 'apply' : nextEvent.type;
@@ -60,7 +61,7 @@ export function NextActionCard({ summary, onRecord }: NextActionCardProps) {
           <Tag
             isRounded
             label={todayText.formatDueTag(dueDate, today)}
-            tone={dueKind ? statusAppearance[status.level].tone : 'neutral'}
+            tone={dueKind ? dueTone : 'neutral'}
           />
         )}
       </View>

@@ -4,6 +4,8 @@ import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { TabScreen } from '@components/ui/TabScreen';
 import { Tag } from '@components/ui/Tag';
+import { getEventKey } from '@domain/events';
+import { isProtectionLapse } from '@domain/protectionStatus';
 import type { TodaySummary } from '@domain/todaySummary';
 import { useAppState, useHistory } from '@hooks/useAppStore';
 import { useLayoutSize } from '@hooks/useLayoutSize';
@@ -27,9 +29,11 @@ import { PatchRows } from './PatchRows';
 import { StatusPanel } from './StatusPanel';
 
 const MIN_RING_SIZE = 136;
-const MAX_RING_SIZE = 212;
+const MAX_RING_SIZE = 216;
+/** During a lapse the ring leaves room for the advice. */
+const LAPSE_RING_SIZE = 160;
 /** The height of everything but the ring, from the top of the screen to the due button. */
-const RESERVED_HEIGHT = 390;
+const RESERVED_HEIGHT = 396;
 const BANNER_HEIGHT = 56;
 /** The width of the gutters, the card padding and the two arrows. */
 const RESERVED_WIDTH = 150;
@@ -54,10 +58,11 @@ export function TodayContent({ summary }: TodayContentProps) {
 
   const { today, status, unconfirmedEvents } = summary;
   const isBrowsing = day.date !== today;
+  const maxRingSize = isProtectionLapse(status) ? LAPSE_RING_SIZE : MAX_RING_SIZE;
   const availableHeight = viewport.height - RESERVED_HEIGHT - (problem ? BANNER_HEIGHT : 0);
   const ringSize = Math.max(
     MIN_RING_SIZE,
-    Math.min(MAX_RING_SIZE, availableHeight, viewport.width - RESERVED_WIDTH),
+    Math.min(maxRingSize, availableHeight, viewport.width - RESERVED_WIDTH),
   );
   const openSelectedDay = () => {
     openDay(day);
@@ -80,6 +85,7 @@ export function TodayContent({ summary }: TodayContentProps) {
         )
       }
       onLayout={handleLayout}
+      scrollResetKey={`${status.reason} ${summary.cycleDay} ${getEventKey(summary.nextEvent)}`}
     >
       {problem && <DeliveryBanner problem={problem} />}
       <Card style={styles.cycleCard}>

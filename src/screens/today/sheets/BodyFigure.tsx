@@ -55,8 +55,7 @@ export function BodyFigure({ side }: BodyFigureProps) {
       <Path d={CENTER_DETAILS[side]} opacity={0.5} {...line} />
       <Ellipse cy={23} rx={16} ry={20} fill={colors.surfaceVariant} {...line} />
       <Rect
-        x={left}
-        y={FIGURE_HEIGHT - 36}
+        transform={`translate(${left} ${FIGURE_HEIGHT - 36})`}
         width={FIGURE_WIDTH}
         height={37}
         fill={`url(#fade-${side})`}

@@ -81,6 +81,7 @@ export function NewPatchSheet({ isSkip, onClose }: NewPatchSheetProps) {
       onConfirm={saveRecord}
       onClose={onClose}
     >
+      {!isSkip && recordTime.timeOptions}
       {asksStartMethod && (
         <StartAnswerOptions
           answers={START_METHODS}
@@ -88,7 +89,6 @@ export function NewPatchSheet({ isSkip, onClose }: NewPatchSheetProps) {
           onChange={setStartMethod}
         />
       )}
-      {!isSkip && recordTime.timeOptions}
       {isSecondSkip && <Callout message={skipText.consecutiveNote} />}
     </ConfirmationSheet>
   );
