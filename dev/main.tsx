@@ -2,8 +2,10 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { DeveloperPanel } from './panel/DeveloperPanel';
 import { createPreview } from './services/createPreview';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 import './preview.css';
 
+suppressClickAfterDrag();
 const preview = createPreview();
 const container = document.getElementById('root');
 if (!container) {

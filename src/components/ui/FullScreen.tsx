@@ -74,6 +74,7 @@ export function FullScreen({
         {header !== undefined && <View style={styles.header}>{header}</View>}
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >
