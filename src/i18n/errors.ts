@@ -2,8 +2,7 @@ import { MAX_FILE_BYTES } from '@store/dataExport';
 import { DataError, type DataErrorCode } from '@store/dataValidation';
 
 export const errorText = {
-  saveFailed:
-    'Couldn’t save, so nothing has changed. Check that your phone has free space, then try again.',
+  saveFailed: 'Couldn’t save. Check that your phone has free space, then try again.',
   systemSettingsFailed: 'Couldn’t open your phone’s settings. Open them from your home screen.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Your records and reminders are safe. Try again, or close the app and reopen it.',

@@ -1,18 +1,22 @@
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
+import { AccessibilityInfo, StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import type { Settings } from '@domain/schemas';
 import { darkColors, lightColors, type Palette } from './colors';
+import { TITLE_FONT_SCALE } from './typography';
 
 export interface Theme {
   colors: Palette;
   isDark: boolean;
   isMotionReduced: boolean;
+  /** True at a font scale that needs rows to stack their content. */
+  isTextLarge: boolean;
 }
 
 export const ThemeContext = createContext<Theme>({
   colors: lightColors,
   isDark: false,
   isMotionReduced: true,
+  isTextLarge: false,
 });
 
 function useMotionPreference(): boolean {
@@ -38,10 +42,12 @@ interface ThemeProviderProps {
 export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const systemScheme = useColorScheme();
   const isMotionReduced = useMotionPreference();
+  const { fontScale } = useWindowDimensions();
+  const isTextLarge = fontScale > TITLE_FONT_SCALE;
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
   const theme = useMemo(
-    () => ({ colors: isDark ? darkColors : lightColors, isDark, isMotionReduced }),
-    [isDark, isMotionReduced],
+    () => ({ colors: isDark ? darkColors : lightColors, isDark, isMotionReduced, isTextLarge }),
+    [isDark, isMotionReduced, isTextLarge],
   );
   return (
     <ThemeContext value={theme}>

@@ -28,3 +28,5 @@ export type TextVariant = keyof typeof textVariants;
 export const CONSTRAINED_FONT_SCALE = 1.2;
 /** Limits the system font scale for titles, which are already large. */
 export const TITLE_FONT_SCALE = 1.4;
+/** Limits the system font scale for all other text. */
+export const MAX_FONT_SCALE = 2;

@@ -7,7 +7,7 @@ import { useTheme } from '@hooks/useTheme';
 import { commonText } from '@i18n/common';
 import { layout } from '@theme/layout';
 import { radii, sizes, spacing } from '@theme/metrics';
-import { fontFamilies } from '@theme/typography';
+import { fontFamilies, MAX_FONT_SCALE } from '@theme/typography';
 
 interface TextFieldProps extends Pick<
   TextInputProps,
@@ -63,6 +63,7 @@ export function TextField({
         aria-label={label}
         value={value}
         multiline={isMultiline}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.primary}

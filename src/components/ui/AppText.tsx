@@ -3,6 +3,7 @@ import { useTheme } from '@hooks/useTheme';
 import type { ColorName } from '@theme/colors';
 import {
   CONSTRAINED_FONT_SCALE,
+  MAX_FONT_SCALE,
   textVariants,
   TITLE_FONT_SCALE,
   type TextVariant,
@@ -26,7 +27,7 @@ export function AppText({
 }: AppTextProps) {
   const { colors } = useTheme();
   const isTitle = textVariants[variant].fontSize > textVariants.heading.fontSize;
-  const titleScale = isTitle ? TITLE_FONT_SCALE : undefined;
+  const titleScale = isTitle ? TITLE_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <Text
       maxFontSizeMultiplier={isConstrained ? CONSTRAINED_FONT_SCALE : titleScale}

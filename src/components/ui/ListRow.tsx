@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@hooks/useTheme';
 import type { ColorName, Tone } from '@theme/colors';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/metrics';
@@ -37,10 +38,11 @@ export function ListRow({
   onPress,
   ...pressableProps
 }: ListRowProps) {
+  const { isTextLarge } = useTheme();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={layout.fill}>
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
+      <View style={layout.growingText}>
         <AppText variant="bodyStrong" style={styles.title}>
           {title}
         </AppText>
@@ -58,7 +60,7 @@ export function ListRow({
       {content}
     </ScalingPressable>
   ) : (
-    <View style={[layout.row, styles.row]}>{content}</View>
+    <View style={[isTextLarge ? layout.stackedRow : layout.row, styles.row]}>{content}</View>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@hooks/useTheme';
 import { layout } from '@theme/layout';
 import { sizes } from '@theme/metrics';
 import { AppText } from './AppText';
@@ -14,10 +15,11 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, subtitle, isCompact, leading, trailing }: ScreenHeaderProps) {
+  const isStacked = useTheme().isTextLarge && !isCompact;
   return (
-    <View style={[layout.row, styles.header]}>
+    <View style={[isStacked ? layout.stackedRow : layout.row, styles.header]}>
       {leading}
-      <View style={layout.fill}>
+      <View style={layout.growingText}>
         <AppText role="heading" variant={isCompact ? 'sheetTitle' : 'screenTitle'}>
           {title}
         </AppText>

@@ -94,7 +94,8 @@ export function SheetFrame({
   isOnTop,
   onExited,
 }: SheetFrameProps) {
-  const { colors } = useTheme();
+  // In large text a pinned footer would leave no room, so it scrolls with the content.
+  const { colors, isTextLarge } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const progress = useOpenProgress(isOpen, onExited);
@@ -150,8 +151,11 @@ export function SheetFrame({
         >
           {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
           {children}
+          {isTextLarge && footer}
         </ScrollView>
-        {footer !== undefined && <View style={[styles.section, styles.footer]}>{footer}</View>}
+        {footer !== undefined && !isTextLarge && (
+          <View style={[styles.section, styles.footer]}>{footer}</View>
+        )}
       </Animated.View>
     </View>
   );

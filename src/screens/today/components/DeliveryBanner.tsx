@@ -22,7 +22,7 @@ interface DeliveryBannerProps {
 }
 
 export function DeliveryBanner({ problem }: DeliveryBannerProps) {
-  const { colors } = useTheme();
+  const { colors, isTextLarge } = useTheme();
   const { actions, services, store } = useAppStore();
   const navigation = useRootNavigation();
   const runAction = useToastAction();
@@ -46,15 +46,13 @@ export function DeliveryBanner({ problem }: DeliveryBannerProps) {
   return (
     <View style={[styles.banner, { backgroundColor: colors[container] }]}>
       <Glyph icon={isDismissible ? Hourglass : BellOff} color={foreground} size={20} />
-      <AppText variant="bodyStrong" style={[layout.fill, styles.title]}>
+      <AppText
+        variant="bodyStrong"
+        style={[styles.title, isTextLarge ? styles.fullWidthTitle : layout.fill]}
+      >
         {bannerText[problem].title}
       </AppText>
-      <Button
-        label={bannerText[problem].action}
-        variant="text"
-        onPress={resolveProblem}
-        style={styles.action}
-      />
+      <Button label={bannerText[problem].action} variant="text" onPress={resolveProblem} />
       {isDismissible && (
         <IconButton
           icon={X}
@@ -72,10 +70,11 @@ export function DeliveryBanner({ problem }: DeliveryBannerProps) {
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingLeft: spacing.md,
     borderRadius: radii.control,
   },
   title: { paddingLeft: spacing.sm, paddingVertical: spacing.xs },
-  action: { maxWidth: '45%' },
+  fullWidthTitle: { width: '88%' },
 });

@@ -8,6 +8,7 @@ import { IconTile } from '@components/ui/IconTile';
 import { Tag } from '@components/ui/Tag';
 import { getDueDate } from '@domain/events';
 import type { TodaySummary } from '@domain/todaySummary';
+import { useTheme } from '@hooks/useTheme';
 import { useTimeFormatter } from '@hooks/useTimeFormatter';
 import { eventLabel } from '@i18n/labels';
 import { todayText } from '@i18n/today';
@@ -34,6 +35,7 @@ function getDueKind({ patchState, nextEvent, today, status }: TodaySummary): Rec
 
 export function NextActionCard({ summary, onRecord }: NextActionCardProps) {
   const { formatWallTime } = useTimeFormatter();
+  const { isTextLarge } = useTheme();
   const { patchState, nextEvent, today, status } = summary;
   const dueKind = getDueKind(summary);
   const dueTone = status.level === 'protected' ? 'warning' : statusAppearance[status.level].tone;
@@ -49,9 +51,9 @@ export function NextActionCard({ summary, onRecord }: NextActionCardProps) {
 
   return (
     <Card>
-      <View style={layout.row}>
+      <View style={isTextLarge ? layout.stackedRow : layout.row}>
         <IconTile icon={eventIcons[eventType]} size={44} />
-        <View testID="next-action" accessible style={layout.fill}>
+        <View testID="next-action" accessible style={layout.growingText}>
           <AppText variant="heading">{`${eventLabel[eventType]} `}</AppText>
           <AppText color="textSecondary">
             {isUnscheduled ? todayText.now : formatWallTime(nextEvent.dueAt)}
