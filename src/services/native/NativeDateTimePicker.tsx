@@ -10,7 +10,7 @@ import {
   toWallTime,
   type WallTime,
 } from '@domain/time';
-import { useAppStore } from '@hooks/useAppStore';
+import { useAppStore, useLockState, useSettings } from '@hooks/useAppStore';
 import { useTheme } from '@hooks/useTheme';
 import { commonText } from '@i18n/common';
 import type { DateTimePickerProps } from '../types';
@@ -22,11 +22,15 @@ import type { DateTimePickerProps } from '../types';
 function usePickerConversion({ mode, value, minimumDate, maximumDate }: DateTimePickerProps) {
   const { timeZone } = useAppStore().services.clock.getTime();
   const toDate = (wallTime: WallTime) => new Date(toInstant(wallTime, timeZone));
+  // The library throws when `minimumDate` is after `maximumDate`, as after the clock is set back.
+  const firstDate =
+    minimumDate !== undefined && maximumDate !== undefined && minimumDate > maximumDate
+      ? maximumDate
+      : minimumDate;
   return {
     initialDate: toDate(value),
     range: {
-      minimumDate:
-        minimumDate === undefined ? undefined : toDate(createWallTime(minimumDate, '00:00')),
+      minimumDate: firstDate === undefined ? undefined : toDate(createWallTime(firstDate, '00:00')),
       maximumDate:
         maximumDate === undefined ? undefined : toDate(createWallTime(maximumDate, '23:59')),
     },
@@ -42,11 +46,14 @@ function usePickerConversion({ mode, value, minimumDate, maximumDate }: DateTime
 function AndroidPicker(props: DateTimePickerProps) {
   const { mode, is24Hour, onConfirm, onCancel } = props;
   const { logger } = useAppStore().services;
+  const { firstWeekday } = useSettings();
+  const isLocked = useLockState(({ status }) => status === 'locked');
   const { initialDate, range, toPickedValue } = usePickerConversion(props);
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode,
       is24Hour,
+      firstDayOfWeek: firstWeekday,
       value: initialDate,
       ...range,
       onValueChange(_event, date) {
@@ -59,9 +66,18 @@ function AndroidPicker(props: DateTimePickerProps) {
       },
     });
   });
+  // The dialog is a separate window, which neither unmounting nor the lock screen hides.
   useEffect(() => {
+    if (isLocked) {
+      return undefined;
+    }
     openDialog();
-  }, []);
+    return () => {
+      DateTimePickerAndroid.dismiss(mode).catch((error: unknown) => {
+        logger.logError('dismissDateTimePicker', error);
+      });
+    };
+  }, [isLocked, logger, mode]);
   return null;
 }
 
@@ -69,7 +85,11 @@ function IosPicker(props: DateTimePickerProps) {
   const { mode, title, is24Hour, onConfirm, onCancel } = props;
   const { colors, isDark } = useTheme();
   const { initialDate, range, toPickedValue } = usePickerConversion(props);
+  const { firstWeekday } = useSettings();
   const [date, setDate] = useState(initialDate);
+  // The iOS picker has no props for the first weekday and the hour cycle; `locale` selects both.
+  // A `firstWeekday` of Saturday falls back to Sunday.
+  const usesBritishLocale = mode === 'date' ? firstWeekday === 1 : is24Hour;
   return (
     <ConfirmationSheet
       title={title}
@@ -84,8 +104,7 @@ function IosPicker(props: DateTimePickerProps) {
         value={date}
         {...range}
         display={mode === 'date' ? 'inline' : 'spinner'}
-        // iOS takes the hour cycle from the locale.
-        locale={mode === 'date' || is24Hour ? 'en-GB' : 'en-US'}
+        locale={usesBritishLocale ? 'en-GB' : 'en-US'}
         themeVariant={isDark ? 'dark' : 'light'}
         accentColor={colors.primary}
         onValueChange={(_event, pickedDate) => {
