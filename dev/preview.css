@@ -34,6 +34,10 @@ body {
 .phone * {
   scrollbar-width: none;
 }
+/* A browser's Tab key would still reach the transparent content behind the lock screen. */
+[data-testid='lockable-content'][aria-hidden='true'] {
+  visibility: hidden;
+}
 .panel {
   display: none;
 }

@@ -20,6 +20,11 @@ export interface LockState {
   isInBackground: boolean;
 }
 
+/** In the background it is not yet known whether the app locks on its return. */
+export function isContentAccessible({ status, isInBackground }: LockState): boolean {
+  return status === 'off' || (status === 'unlocked' && !isInBackground);
+}
+
 export interface LockController {
   store: StoreApi<LockState>;
   load: () => Promise<void>;

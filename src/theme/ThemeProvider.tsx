@@ -1,5 +1,11 @@
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  AccessibilityInfo,
+  Appearance,
+  StatusBar,
+  useColorScheme,
+  useWindowDimensions,
+} from 'react-native';
 import type { Settings } from '@domain/schemas';
 import { darkColors, lightColors, type Palette } from './colors';
 import { TITLE_FONT_SCALE } from './typography';
@@ -45,6 +51,10 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const { fontScale } = useWindowDimensions();
   const isTextLarge = fontScale > TITLE_FONT_SCALE;
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  useEffect(() => {
+    // The system's dialogs and bars follow this too.
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
   const theme = useMemo(
     () => ({ colors: isDark ? darkColors : lightColors, isDark, isMotionReduced, isTextLarge }),
     [isDark, isMotionReduced, isTextLarge],

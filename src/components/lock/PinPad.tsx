@@ -6,6 +6,7 @@ import { ErrorMessage } from '@components/ui/ErrorMessage';
 import { Glyph } from '@components/ui/Glyph';
 import { ScalingPressable } from '@components/ui/ScalingPressable';
 import { PIN_LENGTH } from '@domain/lockPolicy';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useTheme } from '@hooks/useTheme';
 import { lockText } from '@i18n/lock';
 import { layout } from '@theme/layout';
@@ -25,6 +26,8 @@ interface PinPadProps {
 export function PinPad({ title, errorMessage, isDisabled, onComplete }: PinPadProps) {
   const { colors } = useTheme();
   const [digits, setDigits] = useState('');
+  const progressLabel = lockText.formatProgress(digits.length);
+  useAnnouncement(progressLabel);
 
   function appendDigit(digit: string) {
     const pin = digits + digit;
@@ -42,8 +45,8 @@ export function PinPad({ title, errorMessage, isDisabled, onComplete }: PinPadPr
       <View
         accessible
         role="img"
-        aria-live="polite"
-        aria-label={lockText.formatProgress(digits.length)}
+
+        aria-label={progressLabel}
         style={styles.dots}
       >
         {Array.from({ length: PIN_LENGTH }, (_, index) => (

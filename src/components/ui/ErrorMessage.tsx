@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+
 import { Callout } from './Callout';
 
 interface ErrorMessageProps {
@@ -9,11 +9,7 @@ interface ErrorMessageProps {
 }
 
 export function ErrorMessage({ message }: ErrorMessageProps) {
-  useEffect(() => {
-    if (message !== null) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message, null);
   return message === null ? null : (
     <Callout role="alert" tone="danger" icon={CircleAlert} message={message} />
   );

@@ -55,7 +55,8 @@ export function FullScreen({
   scrollResetKey,
   children,
 }: FullScreenProps) {
-  const { colors } = useTheme();
+  // In large text the header scrolls, which leaves room for a field above the keyboard.
+  const { colors, isTextLarge } = useTheme();
   const insets = useSafeAreaInsets();
   const scrollRef = useScrollReset(scrollResetKey);
   const contentRef = useFocusedFieldScroll(scrollRef);
@@ -71,7 +72,7 @@ export function FullScreen({
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        {header !== undefined && <View style={styles.header}>{header}</View>}
+        {header !== undefined && !isTextLarge && <View style={styles.header}>{header}</View>}
         <ScrollView
           ref={scrollRef}
           tabIndex={0}
@@ -83,6 +84,7 @@ export function FullScreen({
             collapsable={false}
             style={[styles.content, isCentered && styles.centeredContent]}
           >
+            {isTextLarge && header}
             {children}
           </View>
         </ScrollView>

@@ -102,10 +102,13 @@ export function SheetFrame({
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
   const scrollProps = useScrollOnGrowth();
   useBackButton(isOnTop, onClose);
+  const titleRef = useRef<View>(null);
   useEffect(() => {
-    Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    if (isOnTop && titleRef.current) {
+      Keyboard.dismiss();
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }, [isOnTop]);
 
   return (
     <View
@@ -138,9 +141,9 @@ export function SheetFrame({
         ]}
       >
         <View style={[layout.row, styles.header]}>
-          <AppText role="heading" variant="sheetTitle" style={layout.fill}>
-            {title}
-          </AppText>
+          <View ref={titleRef} accessible role="heading" style={layout.fill}>
+            <AppText variant="sheetTitle">{title}</AppText>
+          </View>
           <IconButton icon={X} label={commonText.close} onPress={onClose} />
         </View>
         <ScrollView

@@ -15,6 +15,7 @@ interface SwitchRowProps extends Omit<ListRowProps, 'onPress' | 'trailing'> {
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   const translateX = useAnimatedNumber(isOn ? THUMB_TRAVEL : 0);
+  const scale = translateX.interpolate({ inputRange: [0, THUMB_TRAVEL], outputRange: [0.75, 1] });
   const trackColors = isOn
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surfaceVariant, borderColor: colors.textTertiary };
@@ -33,7 +34,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
               styles.thumb,
               {
                 backgroundColor: thumbColor,
-                transform: [{ translateX }, { scale: isOn ? 1 : 0.75 }],
+                transform: [{ translateX }, { scale }],
               },
             ]}
           />

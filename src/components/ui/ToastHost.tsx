@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedNumber } from '@hooks/useAnimatedNumber';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useTheme } from '@hooks/useTheme';
 import { commonText } from '@i18n/common';
 import { layout } from '@theme/layout';
@@ -46,6 +47,7 @@ function ToastView({ message, isError, onUndo, onDismiss }: ToastViewProps) {
       clearTimeout(timeoutId);
     };
   }, []);
+  useAnnouncement(message, null);
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [spacing.lg, 0] });
   return (
@@ -92,7 +94,7 @@ export function ToastHost({ children }: ToastHostProps) {
     if (!toast) {
       return undefined;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+
     const timeout = toast.onUndo || toast.isError ? EXTENDED_TIMEOUT_MS : BRIEF_TIMEOUT_MS;
     const timeoutId = setTimeout(() => {
       setToast(null);

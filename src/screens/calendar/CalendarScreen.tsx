@@ -18,6 +18,7 @@ import {
   getMonth,
   type CalendarMonth,
 } from '@domain/calendar';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useCurrentDate, useHistory } from '@hooks/useAppStore';
 import { calendarText } from '@i18n/calendar';
 import { commonText, tabLabels } from '@i18n/common';
@@ -36,6 +37,8 @@ export function CalendarScreen() {
   /** Null follows the current month. */
   const [selectedMonth, setSelectedMonth] = useState<CalendarMonth | null>(null);
   const month = selectedMonth ?? getMonth(today);
+  const monthTitle = formatDate(`${month}-01`, 'monthYear');
+  useAnnouncement(monthTitle);
   const weeks = buildCalendarMonth(history, month);
   const period = findNextExpectedPeriod(history, today);
   const isLastMonth = month >= getMonth(getLastProjectedDate(history));
@@ -74,12 +77,12 @@ export function CalendarScreen() {
           />
           <AppText
             role="heading"
-            aria-live="polite"
+
             variant="heading"
             isCentered
             style={layout.fill}
           >
-            {formatDate(`${month}-01`, 'monthYear')}
+            {monthTitle}
           </AppText>
           <IconButton
             icon={ChevronRight}

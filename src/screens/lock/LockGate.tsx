@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SheetHost } from '@components/ui/SheetHost';
 import { useLockState } from '@hooks/useAppStore';
 import { useTheme } from '@hooks/useTheme';
+import { isContentAccessible } from '@store/lockController';
 import { layout } from '@theme/layout';
 import { LockScreen } from './LockScreen';
 
@@ -14,30 +15,38 @@ interface LockGateProps {
 export function LockGate({ children }: LockGateProps) {
   const { colors } = useTheme();
   const status = useLockState((state) => state.status);
-  // The cover keeps the content from showing for a frame before a timeout locks the app.
-  const isCovered = useLockState((state) => state.status === 'unlocked' && state.isInBackground);
+  // Covering in the background too keeps the content from showing for a frame before a timeout.
+  const isCovered = !useLockState(isContentAccessible);
   const isOpen = status === 'off' || status === 'unlocked';
   const [hasOpened, setHasOpened] = useState(isOpen);
   if (isOpen && !hasOpened) {
     setHasOpened(true);
   }
+  const background = { backgroundColor: colors.background };
   return (
-    <View style={[layout.fill, { backgroundColor: colors.background }]}>
-      <View aria-hidden={!isOpen} collapsable={false} style={isOpen ? layout.fill : styles.hidden}>
+    <View style={[layout.fill, background]}>
+      <View
+        testID="lockable-content"
+        aria-hidden={!isOpen}
+        collapsable={false}
+        style={[layout.fill, !isOpen && styles.hidden]}
+      >
         {hasOpened && children}
       </View>
       {isCovered && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]} />
-      )}
-      {!isOpen && status !== 'loading' && (
-        <SheetHost>
-          <LockScreen />
-        </SheetHost>
+        <View style={[StyleSheet.absoluteFill, background]}>
+          {!isOpen && status !== 'loading' && (
+            <SheetHost>
+              <LockScreen />
+            </SheetHost>
+          )}
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
+  // On iOS, display "none" would destroy the native stack and could close its screens.
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { PinPad } from '@components/lock/PinPad';
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { lockText } from '@i18n/lock';
 
 interface PinCreationProps {
@@ -12,6 +13,9 @@ export function PinCreation({ errorMessage, onCreated }: PinCreationProps) {
   const [firstPin, setFirstPin] = useState<string | null>(null);
   const [hasMismatch, setHasMismatch] = useState(false);
 
+  const title = firstPin === null ? lockText.choosePin : lockText.repeatPin;
+  useAnnouncement(title);
+
   function handlePin(pin: string) {
     setFirstPin(firstPin === null ? pin : null);
     setHasMismatch(firstPin !== null && pin !== firstPin);
@@ -22,7 +26,7 @@ export function PinCreation({ errorMessage, onCreated }: PinCreationProps) {
 
   return (
     <PinPad
-      title={firstPin === null ? lockText.choosePin : lockText.repeatPin}
+      title={title}
       errorMessage={hasMismatch ? lockText.mismatch : errorMessage}
       onComplete={handlePin}
     />

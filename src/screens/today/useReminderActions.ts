@@ -4,6 +4,7 @@ import { useAppState, useAppStore, useLockState } from '@hooks/useAppStore';
 import { useRootNavigation } from '@hooks/useRootNavigation';
 import { useToastAction } from '@hooks/useToastAction';
 import { recordText } from '@i18n/record';
+import { isContentAccessible } from '@store/lockController';
 
 /** Runs the queued notification actions once the app is unlocked. */
 export function useReminderActions(completeEvent: (eventKey: string) => void): void {
@@ -12,10 +13,7 @@ export function useReminderActions(completeEvent: (eventKey: string) => void): v
   const runAction = useToastAction();
   const showToast = useToastPresenter();
   const hasQueuedActions = useAppState(({ queuedActions }) => queuedActions.length > 0);
-  // In the background it is not yet known whether the app locks on its return.
-  const isUnlocked = useLockState(
-    ({ status, isInBackground }) => status === 'off' || (status === 'unlocked' && !isInBackground),
-  );
+  const isUnlocked = useLockState(isContentAccessible);
 
   const runQueuedActions = useEffectEvent(() => {
     for (const { type, eventKey } of actions.takeQueuedActions()) {

@@ -5,11 +5,14 @@ import { Glyph } from '@components/ui/Glyph';
 import { IconButton } from '@components/ui/IconButton';
 import type { ProtectionStatus } from '@domain/protectionStatus';
 import type { TodaySummary } from '@domain/todaySummary';
+import { useAnnouncement } from '@hooks/useAnnouncement';
+import { useLockState } from '@hooks/useAppStore';
 import { useRootNavigation } from '@hooks/useRootNavigation';
 import { useTheme } from '@hooks/useTheme';
 import { useTimeFormatter } from '@hooks/useTimeFormatter';
 import type { GuideTopicId } from '@i18n/guide';
 import { explainStatus, statusLabel, statusText } from '@i18n/status';
+import { isContentAccessible } from '@store/lockController';
 import { tones } from '@theme/colors';
 import { layout } from '@theme/layout';
 import { radii, spacing } from '@theme/metrics';
@@ -38,6 +41,9 @@ export function StatusPanel({ summary, isBrowsing }: StatusPanelProps) {
   const { level, reason } = summary.status;
   const { icon, tone } = statusAppearance[level];
   const { foreground, container } = tones[tone];
+  // Nothing is spoken over the lock screen.
+  const isVisible = useLockState(isContentAccessible);
+  useAnnouncement(isVisible ? statusLabel[level] : null);
 
   function openGuide() {
     const topicId = guideTopicByReason[reason];
@@ -51,7 +57,7 @@ export function StatusPanel({ summary, isBrowsing }: StatusPanelProps) {
   return (
     <View style={layout.tightStack}>
       <View style={[styles.panel, { backgroundColor: colors[container] }]}>
-        <View testID="protection-status" accessible aria-live="polite" style={styles.content}>
+        <View testID="protection-status" accessible style={styles.content}>
           <View style={[layout.tightRow, styles.titleRow]}>
             <Glyph icon={icon} color={foreground} />
             <AppText variant="heading" color={foreground} style={layout.fill}>
