@@ -1,5 +1,5 @@
 import { getActiveCycle } from './cycles';
-import { addDays, countDaysBetween, type LocalDate } from './dates';
+import { addDays, type LocalDate } from './dates';
 import {
   getDoneTime,
   getDueDate,
@@ -11,12 +11,10 @@ import {
   replaceEvent,
   startBackupPeriod,
 } from './events';
-import { MAX_PATCH_FREE_DAYS } from './limits';
 import { moveActiveCycleStart } from './restartCycle';
 import {
   createScheduledEvents,
   getFirstEventType,
-  getNextNewPatchEvent,
   type Schedule,
   type ScheduleContext,
 } from './schedule';
@@ -80,7 +78,7 @@ function startBackupOnDate(
     : events;
 }
 
-/** Makes today `cycleDay`. Check the result with `findExceededRemovalDate` before storing it. */
+/** Makes today `cycleDay`. Check the result with `findAdjustmentConflict` before storing it. */
 export function adjustCycleDay(
   schedule: Schedule,
   cycleDay: number,
@@ -110,30 +108,14 @@ export function adjustCycleDay(
   const movesBackupPeriod = schedule.events.some(
     (event) => isRegenerated(event) && event.backupContraceptionEndsAt !== null,
   );
+  // The start method of an inferred first patch is unknown, so it needs a backup period.
+  const infersFirstPatch = cycleDay > 1 && !schedule.events.some(isDone);
   return {
     cycles,
-    events: movesBackupPeriod ? startBackupOnDate(events, startDate, context.timeZone) : events,
+    events:
+      movesBackupPeriod || infersFirstPatch
+        ? startBackupOnDate(events, startDate, context.timeZone)
+        : events,
     settings: schedule.settings,
   };
-}
-
-/**
- * Returns the date of the latest recorded removal if the next patch in `adjustedSchedule` follows
- * it by more than the patch-free limit; such an adjustment is not allowed. Otherwise null.
- */
-export function findExceededRemovalDate(adjustedSchedule: Schedule): LocalDate | null {
-  const doneEvents = adjustedSchedule.events.filter(isDone);
-  const removalIndex = doneEvents.findLastIndex(
-    (event) => event.type === 'remove' && isRecorded(event),
-  );
-  const removal = doneEvents[removalIndex];
-  const laterEvents = doneEvents.slice(removalIndex + 1);
-  if (!removal || laterEvents.some(isRecorded)) {
-    return null;
-  }
-  const nextPatch = laterEvents.find(isNewPatch) ?? getNextNewPatchEvent(adjustedSchedule);
-  const removalDate = getEventDate(removal);
-  return countDaysBetween(removalDate, getEventDate(nextPatch)) > MAX_PATCH_FREE_DAYS
-    ? removalDate
-    : null;
 }

@@ -32,13 +32,13 @@ export interface BackupPeriod {
 
 export type ProtectionStatus =
   | ProtectionLapse
-  | ({ level: 'reduced'; reason: 'backupPeriod' } & BackupPeriod)
+  | ({ level: 'reduced'; reason: 'backupPeriod' | 'backupInterrupted' } & BackupPeriod)
   | { level: 'late'; reason: 'changeLate' | 'detached'; lapseAt: Instant }
   | { level: 'actionDue'; reason: 'eventDue'; eventType: ScheduledEventType }
   | { level: 'protected'; reason: 'patchOn' | 'patchFree' | 'removalOverdue' };
 
 export function isProtectionLapse(status: ProtectionStatus): status is ProtectionLapse {
-  return status.level === 'reduced' && status.reason !== 'backupPeriod';
+  return status.level === 'reduced' && !('endsAt' in status);
 }
 
 function getGraceEndTime(change: PendingEvent, timeZone: TimeZone): Instant {
@@ -50,7 +50,7 @@ function getWearLimitTime(events: PatchEvent[]): Instant {
   return latestPatch ? getDoneTime(latestPatch) + MAX_WEAR_HOURS * HOUR_MS : Infinity;
 }
 
-function getDetachmentLimitTime(detachment: DoneEvent): Instant {
+export function getDetachmentLimitTime(detachment: DoneEvent): Instant {
   return getDoneTime(detachment) + DETACHMENT_LIMIT_HOURS * HOUR_MS;
 }
 
@@ -70,13 +70,18 @@ export function findProtectionLapse(
   time: TimeContext,
 ): ProtectionLapse | null {
   const nextPatch = getPendingEvents(events).find(({ type }) => type !== 'remove');
-  if (nextPatch?.type === 'change' && time.now > getGraceEndTime(nextPatch, time.timeZone)) {
+  const isOverdue = nextPatch !== undefined && getDueDate(nextPatch) < getToday(time);
+  if (
+    isOverdue &&
+    nextPatch.type === 'change' &&
+    time.now > getGraceEndTime(nextPatch, time.timeZone)
+  ) {
     return { level: 'reduced', reason: 'changeOverdue', dueAt: nextPatch.dueAt };
   }
   if (nextPatch?.type === 'change' && time.now > getWearLimitTime(events)) {
     return { level: 'reduced', reason: 'wearLimitExceeded' };
   }
-  if (nextPatch?.type === 'apply' && getDueDate(nextPatch) < getToday(time)) {
+  if (isOverdue && nextPatch.type === 'apply') {
     return { level: 'reduced', reason: 'applyOverdue', dueAt: nextPatch.dueAt };
   }
   const detachment = findDetachment(events);
@@ -107,22 +112,34 @@ export function getProtectionStatus(events: PatchEvent[], time: TimeContext): Pr
   if (lapse) {
     return lapse;
   }
-  const backupPeriod = findBackupPeriod(events, time.now);
+  // A detachment inside a backup period keeps it open, because the next patch restarts it.
+  const detachment = findDetachment(events);
+  const backupPeriod = findBackupPeriod(
+    events,
+    detachment ? Math.min(time.now, getDoneTime(detachment)) : time.now,
+  );
   if (backupPeriod) {
-    return { level: 'reduced', reason: 'backupPeriod', ...backupPeriod };
+    return {
+      level: 'reduced',
+      reason: detachment ? 'backupInterrupted' : 'backupPeriod',
+      ...backupPeriod,
+    };
   }
 
   const today = getToday(time);
   const pendingEvents = getPendingEvents(events);
   const nextPatch = pendingEvents.find(({ type }) => type !== 'remove');
-  const lapseAt = nextPatch ? getLapseTime(nextPatch, events, time.timeZone) : Infinity;
-  const detachment = findDetachment(events);
   if (detachment) {
+    const lapseAt = nextPatch ? getLapseTime(nextPatch, events, time.timeZone) : Infinity;
     const earliestLapseAt = Math.min(lapseAt, getDetachmentLimitTime(detachment));
     return { level: 'late', reason: 'detached', lapseAt: earliestLapseAt };
   }
   if (nextPatch && getDueDate(nextPatch) < today) {
-    return { level: 'late', reason: 'changeLate', lapseAt };
+    return {
+      level: 'late',
+      reason: 'changeLate',
+      lapseAt: getLapseTime(nextPatch, events, time.timeZone),
+    };
   }
 
   const patchState = getPatchState(events);

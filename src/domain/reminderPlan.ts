@@ -5,13 +5,14 @@ import {
   getDoneTime,
   getDueDate,
   getEventKey,
+  type DoneEvent,
   type PendingEvent,
 } from './events';
 import { getInventoryForecast } from './patchInventory';
 import { findDetachment } from './patchState';
-import { getLapseTime } from './protectionStatus';
+import { getDetachmentLimitTime, getLapseTime } from './protectionStatus';
 import { getNextNewPatchEvent, getUpcomingEvents, projectCycles } from './schedule';
-import type { AppData, ScheduledEventType } from './schemas';
+import type { AppData, PatchEvent, ScheduledEventType } from './schemas';
 import {
   createWallTime,
   getDatePart,
@@ -28,7 +29,8 @@ import {
 
 export const MAX_REMINDER_COUNT = 50;
 export const FOLLOW_UP_HOURS = 3;
-export const SNOOZE_HOURS = 1;
+const SNOOZE_HOURS = 1;
+const SNOOZE_MARGIN_MINUTES = 15;
 const REMINDER_CYCLE_COUNT = 2;
 const DEADLINE_NOTICE_HOURS = 3;
 const FIRST_WAKING_TIME: TimeOfDay = '08:00';
@@ -75,8 +77,9 @@ function planEventReminders(
   ];
 }
 
-/** Returns `instant` if it is at a waking hour, otherwise the evening before it. */
-function moveToWakingHour(instant: Instant, timeZone: TimeZone): Instant {
+/** Returns when to warn of `lapseAt`: a few hours ahead, or the evening before if that is at night. */
+function getNoticeTime(lapseAt: Instant, timeZone: TimeZone): Instant {
+  const instant = lapseAt - DEADLINE_NOTICE_HOURS * HOUR_MS;
   const wallTime = toWallTime(instant, timeZone);
   const timeOfDay = getTimePart(wallTime);
   if (timeOfDay >= FIRST_WAKING_TIME && timeOfDay <= LAST_WAKING_TIME) {
@@ -86,14 +89,34 @@ function moveToWakingHour(instant: Instant, timeZone: TimeZone): Instant {
   return toInstant(createWallTime(date, LAST_WAKING_TIME), timeZone);
 }
 
+/** Once the follow-up time has passed, as for a backdated record, it warns of the limit instead. */
+function getDetachmentFireTime(detachment: DoneEvent, { now, timeZone }: TimeContext): Instant {
+  const detachedAt = detachment.isTimeUnknown
+    ? toInstant(detachment.dueAt, timeZone)
+    : getDoneTime(detachment);
+  const followUpAt = detachedAt + FOLLOW_UP_HOURS * HOUR_MS;
+  return followUpAt > now
+    ? followUpAt
+    : getNoticeTime(getDetachmentLimitTime(detachment), timeZone);
+}
+
+/** A snooze is shortened where it would otherwise end after `event` has become a lapse. */
+export function getSnoozeTime(
+  event: PendingEvent,
+  events: PatchEvent[],
+  { now, timeZone }: TimeContext,
+): Instant {
+  const fireAt = now + SNOOZE_HOURS * HOUR_MS;
+  const latestFireAt = getLapseTime(event, events, timeZone) - SNOOZE_MARGIN_MINUTES * MINUTE_MS;
+  return event.type !== 'remove' && latestFireAt > now ? Math.min(fireAt, latestFireAt) : fireAt;
+}
+
 function planSupplementaryReminders(data: AppData, time: TimeContext): PlannedReminder[] {
   const { events, settings, snooze } = data;
   const { timeZone } = time;
   const nextPatch = getNextNewPatchEvent(data);
-  const noticeTime = getLapseTime(nextPatch, events, timeZone) - DEADLINE_NOTICE_HOURS * HOUR_MS;
-  const reminders = [
-    createEventReminder('deadline', nextPatch, moveToWakingHour(noticeTime, timeZone)),
-  ];
+  const deadlineAt = getNoticeTime(getLapseTime(nextPatch, events, timeZone), timeZone);
+  const reminders = [createEventReminder('deadline', nextPatch, deadlineAt)];
 
   const snoozedEvent = snooze && findPendingEvent(events, snooze.eventKey);
   if (snoozedEvent) {
@@ -101,10 +124,7 @@ function planSupplementaryReminders(data: AppData, time: TimeContext): PlannedRe
   }
   const detachment = findDetachment(events);
   if (detachment) {
-    const detachedAt = detachment.isTimeUnknown
-      ? toInstant(detachment.dueAt, timeZone)
-      : getDoneTime(detachment);
-    reminders.push(createGeneralReminder('detachment', detachedAt + FOLLOW_UP_HOURS * HOUR_MS));
+    reminders.push(createGeneralReminder('detachment', getDetachmentFireTime(detachment, time)));
   }
   const forecast = getInventoryForecast(data, getToday(time));
   if (forecast) {

@@ -34,6 +34,7 @@ export const dataText = {
   deleteMessage: 'This can’t be undone. You will lose:',
   deleteNote: 'Files that you exported stay where you saved them, and can be restored later.',
   deleteConfirm: 'Delete everything',
+  deleted: 'All data deleted',
   deleteFailed: 'Couldn’t delete your data, so it is all still here. Try again.',
   genericLosses: ['Every cycle and patch record', 'Every day entry and note'],
   settingsLoss: 'Your settings, reminders and PIN',

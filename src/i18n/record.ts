@@ -5,6 +5,7 @@ import { isProtectionLapse, type ProtectionStatus } from '@domain/protectionStat
 import type { NewPatchResult } from '@domain/recordNewPatch';
 import type { PatchOffResult } from '@domain/recordPatchOff';
 import { getNextNewPatchEvent } from '@domain/schedule';
+import type { PatchEvent } from '@domain/schemas';
 import type { TodaySummary } from '@domain/todaySummary';
 import { formatDate, formatList, type TimeFormatter } from './format';
 import { eventLabel } from './labels';
@@ -49,8 +50,16 @@ export const recordText = {
   detachmentSaved: 'Recorded that your patch is off',
   scheduleSaved: 'Marked as on schedule',
   undone: 'Record undone',
-  snoozed: 'You’ll be reminded again in 1 hour',
+  undoExpired: 'Your schedule has changed since, so this can’t be undone.',
+  sheetExpired: 'A new day has begun, so that wasn’t saved. Please enter it again.',
+  oldPatchQuestion: 'Was the old one loose or gone?',
+  oldPatchDetail: 'Record that first. You may need backup.',
+  formatSnoozed: (time: string) => `Next reminder: ${time}`,
   scheduleQuestion: 'Did you keep to your schedule?',
+  scheduleOutcomes: {
+    yes: 'Sennight marks that as done on schedule.',
+    no: 'Next, put on a new patch and record it. You will need backup.',
+  },
   overdueQuestion: 'Did you put on your new patch?',
   formatUnrecordedDates: (events: PendingEvent[]) =>
     `Nothing is recorded for ${formatDueDates(events)}.`,
@@ -60,6 +69,8 @@ export const skipText = {
   title: 'Skip your period?',
   saved: 'Period skipped',
   undone: 'Skip undone',
+  patchNeededNow:
+    '**Put on a new patch now** and record it first. Skipping doesn’t make up for a late or loose patch.',
   undoTitle: 'Undo the skip?',
   withPatchMessage:
     'Put on a new patch now, then save. This late in the cycle, bleeding may still come.',
@@ -76,8 +87,14 @@ export const adjustText = {
   question: 'Did you keep to this schedule?',
   saved: 'Cycle day adjusted',
   unchanged: 'Your dates stay as they are',
-  formatBlockedDays: (removalDate: LocalDate) =>
-    `Faded days can’t be chosen. You took your patch off on ${formatDate(removalDate, 'short')}, and they would make your break longer than ${MAX_PATCH_FREE_DAYS} days.`,
+  formatBlockedDays(record: PatchEvent): string {
+    const date = formatDate(getEventDate(record), 'short');
+    const reason =
+      record.type === 'remove'
+        ? `You took your patch off on ${date}, and they would make your break longer than ${MAX_PATCH_FREE_DAYS} days.`
+        : `Your last recorded patch went on ${date}, and they would make the next one too late.`;
+    return `Faded days can’t be chosen. ${reason}`;
+  },
 };
 
 /** Returns what she must know before saving, or null when the record changes nothing else. */

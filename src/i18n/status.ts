@@ -73,6 +73,8 @@ export function explainStatus(summary: TodaySummary, { formatInstant }: TimeForm
       return `Put on a new patch now. After ${formatInstant(status.lapseAt)} you will need backup.`;
     case 'backupPeriod':
       return `Use backup until ${formatInstant(status.endsAt)}. Condoms are one option.`;
+    case 'backupInterrupted':
+      return `Put on a new patch now. Keep using backup for ${BACKUP_DAYS} days after that.`;
     case 'changeOverdue':
     case 'applyOverdue': {
       const delay = formatCount(countDaysBetween(getDatePart(status.dueAt), today), 'day');

@@ -27,9 +27,6 @@ export const todayText = {
   entryTitlePast: 'How you felt that day',
   futureDay: 'Still to come',
   futureDayDetail: 'See what is planned for this day',
-  clockTitle: 'Check your phone’s date',
-  formatClockMessage: (today: LocalDate) =>
-    `Your phone says it is ${formatDate(today, 'longWithYear')}, which is before your latest record. Sennight can’t tell whether you are protected until the date is right. If a record was made with a wrong date, undo it in Report.`,
   formatCycleDay: (cycleDay: number) => `Day ${cycleDay}`,
   formatCycleLength: (cycleDay: number) =>
     cycleDay > CYCLE_DAY_COUNT ? 'extra day' : `of ${CYCLE_DAY_COUNT}`,
@@ -47,4 +44,16 @@ export const bannerText = {
   schedulingFailed: { title: 'Reminders couldn’t be set', action: 'Check' },
   mayBeLate: { title: 'Reminders may come late', action: 'Check' },
   dismiss: 'Dismiss',
+};
+
+export const wrongDateText = {
+  title: 'Check your phone’s date',
+  dateIsRight: 'My phone’s date is right',
+  discardTitle: 'Remove later patch records?',
+  discard: 'Remove them',
+  discarded: 'Later records removed',
+  formatMessage: (today: LocalDate) =>
+    `Your phone says it is ${formatDate(today, 'longWithYear')}, which is before your latest record. Sennight can’t tell whether you are protected until the date is right.`,
+  formatDiscardMessage: (today: LocalDate) =>
+    `This removes every cycle and patch record dated after ${formatDate(today, 'longWithYear')}. Do it only if you made them while your phone’s date was wrong. Your day entries stay.`,
 };

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { findPendingEvent } from '@domain/events';
 import { findDetachment } from '@domain/patchState';
 import { planReminders, type PlannedReminder } from '@domain/reminderPlan';
-import type { AppData, Settings } from '@domain/schemas';
+import type { AppData } from '@domain/schemas';
 import { toTimestamp } from '@domain/time';
 import { notificationBodies, notificationTitles } from '@i18n/notifications';
 import type { Reminder } from '@services/reminderScheduler';
@@ -18,15 +18,23 @@ export interface ReminderSynchronizer {
   cancelAllThen: (task: () => Promise<void>) => Promise<void>;
 }
 
-function createReminder(planned: PlannedReminder, { messages, soundId }: Settings): Reminder {
+function getReminderBody(planned: PlannedReminder, { events, settings }: AppData): string {
+  const { kind } = planned;
+  if (kind !== 'first' && kind !== 'followUp' && kind !== 'snooze') {
+    return notificationBodies[kind];
+  }
+  // While a patch is off, she needs a new one and must not be told to start her break.
+  const isOverridden = planned.eventType === 'remove' && findDetachment(events) !== undefined;
+  return isOverridden ? notificationBodies.detachment : settings.messages[planned.eventType];
+}
+
+function createReminder(planned: PlannedReminder, data: AppData): Reminder {
   const { kind, fireAt, eventKey } = planned;
-  const usesOwnMessage = kind === 'first' || kind === 'followUp' || kind === 'snooze';
-  const body = usesOwnMessage ? messages[planned.eventType] : notificationBodies[kind];
   return {
     notificationId: createId(),
     title: notificationTitles[kind],
-    body,
-    soundId,
+    body: getReminderBody(planned, data),
+    soundId: data.settings.soundId,
     fireAt,
     eventKey,
   };
@@ -81,7 +89,7 @@ export function createReminderSynchronizer(
     const scheduledReminders: ScheduledReminder[] = [];
     let hasFailed = false;
     for (const planned of planReminders(data, time)) {
-      const reminder = createReminder(planned, data.settings);
+      const reminder = createReminder(planned, data);
       if (await attempt('scheduleReminder', () => scheduler.scheduleReminder(reminder))) {
         const { kind, eventType } = planned;
         const fireAt = toTimestamp(planned.fireAt, time.timeZone);

@@ -1,12 +1,14 @@
-import { adjustCycleDay, findExceededRemovalDate } from '@domain/adjustCycleDay';
-import { HOUR_MS, type LocalDate } from '@domain/dates';
+import { adjustCycleDay } from '@domain/adjustCycleDay';
+import { findAdjustmentConflict } from '@domain/adjustmentConflict';
+import type { LocalDate } from '@domain/dates';
+import { discardFutureRecords } from '@domain/discardFutureRecords';
 import { findPendingEvent, getDoneTime, isDone, isDoneNewPatch } from '@domain/events';
 import { getPatchState } from '@domain/patchState';
 import { reconcileOverdueEvents } from '@domain/reconcileOverdueEvents';
 import { recordDueEvent, type DueEventResult } from '@domain/recordDueEvent';
 import { recordNewPatch, type NewPatchInput } from '@domain/recordNewPatch';
 import { recordPatchOff } from '@domain/recordPatchOff';
-import { SNOOZE_HOURS } from '@domain/reminderPlan';
+import { getSnoozeTime } from '@domain/reminderPlan';
 import { synchronizeCycles } from '@domain/rollover';
 import { skipPeriod, undoSkip } from '@domain/skipPeriod';
 import { startFirstCycle, type FirstCycleInput } from '@domain/startFirstCycle';
@@ -72,21 +74,27 @@ export function createScheduleActions({ commit }: DataController) {
     adjustCycleDay: (cycleDay: number) =>
       commit((data, context) => {
         const schedule = adjustCycleDay(data, cycleDay, context);
-        if (findExceededRemovalDate(schedule)) {
-          throw new RangeError(`cycleDay ${cycleDay} exceeds the patch-free limit.`);
+        if (findAdjustmentConflict(schedule)) {
+          throw new RangeError(`cycleDay ${cycleDay} conflicts with the latest record.`);
         }
         return applyScheduleChange(data, schedule);
       }),
 
-    /** Resolves with false when the event is no longer pending. */
-    async snoozeEvent(eventKey: string): Promise<boolean> {
-      let isSnoozed = false;
-      await commit((data, { now, timeZone }) => {
-        isSnoozed = findPendingEvent(data.events, eventKey) !== undefined;
-        const fireAt = toTimestamp(now + SNOOZE_HOURS * HOUR_MS, timeZone);
-        return isSnoozed ? { ...data, snooze: { eventKey, fireAt } } : data;
+    discardFutureRecords: () =>
+      commit((data, context) => applyRecord(data, discardFutureRecords(data, context))),
+
+    /** Resolves with the time of the new reminder, or null when the event is no longer pending. */
+    async snoozeEvent(eventKey: string): Promise<Instant | null> {
+      let fireAt: Instant | null = null;
+      await commit((data, context) => {
+        const event = findPendingEvent(data.events, eventKey);
+        if (!event) {
+          return data;
+        }
+        fireAt = getSnoozeTime(event, data.events, context);
+        return { ...data, snooze: { eventKey, fireAt: toTimestamp(fireAt, context.timeZone) } };
       });
-      return isSnoozed;
+      return fireAt;
     },
   };
 }

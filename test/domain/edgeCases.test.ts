@@ -122,3 +122,19 @@ describe('the question about forgotten records', () => {
     ['is not asked during a detachment', startInWeek(1, recordOff('02-04 10:00')), '02-15 12:00', { asksAboutSchedule: false }],
   ]);
 });
+
+// prettier-ignore
+describe('an adjustment cannot hide a lapse', () => {
+  testScenarios([
+    ['by stretching one recorded patch', startInWeek(2), '02-20 12:00', { blockedDays: [1, 2, 3] }],
+    ['by stretching a break whose removal was not recorded', startInWeek(3), '03-04 12:00', { blockedDays: [1, 2, 3] }],
+    ['by inferring a first patch without a backup period', onboardWith(notAppliedYet, adjustToDay('02-01 12:00', 2)), '02-01 12:00', { backupUntil: '02-07 09:00' }],
+  ]);
+});
+
+// prettier-ignore
+describe('a detachment inside a backup period', () => {
+  testScenarios([
+    ['stays reduced after the period would have ended', startInWeek(1, recordPatch('02-11 10:00'), recordOff('02-17 20:00')), '02-18 11:00', { level: 'reduced', reason: 'backupInterrupted' }],
+  ]);
+});

@@ -26,6 +26,10 @@ const snoozeChange = runAt('02-08 09:10', async ({ actions }) => {
   await actions.snoozeEvent('change:2027-02-08');
 });
 
+const snoozeApply = runAt('03-01 23:30', async ({ actions }) => {
+  await actions.snoozeEvent('apply:2027-03-01');
+});
+
 /** Returns the times of the reminders of `kind` as `MM-DD HH:mm`. */
 async function getShortTimes(driver: StoreDriver, kind: string): Promise<string[]> {
   const wallTimes = await driver.getReminderTimes(kind);
@@ -82,6 +86,8 @@ test.each([
   ['deadline', 'is absent during a lapse', startInWeek(1, openApp('02-11 09:00')), []],
   ['detachment', 'fires 3 h after the patch came off', startInWeek(1, recordOff('02-04 11:00', '02-04 10:00')), ['02-04 13:00']],
   ['detachment', 'fires 3 h after the report of an unknown time', startInWeek(1, recordOff('02-04 11:00', null)), ['02-04 14:00']],
+  ['detachment', 'warns of the limit when it is recorded over 3 h later', startInWeek(1, recordOff('02-03 08:00', '02-03 04:00')), ['02-03 20:00']],
+  ['snooze', 'ends before the apply becomes a lapse', startInWeek(4, snoozeApply), ['03-01 23:45']],
   ['detachment', 'ends with the new patch', startInWeek(1, recordOff('02-04 10:00'), recordPatch('02-04 10:30')), []],
   ['detachment', 'is not for a removal', startInWeek(4), []],
   ['refill', 'fires 14 days before the patches run out', startInWeek(1, enterCount(2)), ['02-15 09:00']],

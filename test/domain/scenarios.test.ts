@@ -90,7 +90,7 @@ describe('adjusting the cycle day', () => {
   testScenarios([
     ['38: the schedule follows the new start', startInWeek(1, adjustToDay('02-03 12:00', 10)), '02-03 12:01', { level: 'protected', cycleDay: 10, nextEvent: 'change 02-08' }],
     ['40: a recorded backup period stays', extendHistory(restartedOnDay11, adjustToDay('02-12 11:00', 10)), '02-12 12:00', { level: 'reduced', backupUntil: '02-18 10:00' }],
-    ['54: a break over 7 days cannot be chosen', startInWeek(4), '02-27 12:00', { level: 'protected', canAdjustToDay22: false }],
+    ['54: a break over 7 days cannot be chosen', startInWeek(4), '02-27 12:00', { level: 'protected', blockedDays: [21, 22, 23, 24, 25, 26] }],
   ]);
 
   // TodayScreen's tests cover the answer "No, or not sure".

@@ -1,4 +1,5 @@
-import { adjustCycleDay, findExceededRemovalDate } from '@domain/adjustCycleDay';
+import { adjustCycleDay } from '@domain/adjustCycleDay';
+import { findAdjustmentConflict } from '@domain/adjustmentConflict';
 import { EMPTY_DAY_ENTRY_VALUES } from '@domain/dayEntries';
 import { getEventKey } from '@domain/events';
 import { createProjectionIdGenerator } from '@domain/schedule';
@@ -37,7 +38,7 @@ const adjustToSelectedDay: UserAction = async (simulation, summary, { choice }) 
     ...simulation.services.clock.getTime(),
     createId: createProjectionIdGenerator(),
   };
-  if (findExceededRemovalDate(adjustCycleDay(simulation.data, cycleDay, context))) {
+  if (findAdjustmentConflict(adjustCycleDay(simulation.data, cycleDay, context))) {
     return;
   }
   const { history, wearState, now } = simulation;

@@ -60,6 +60,7 @@ export const ACTION_CASES: Record<keyof AppStore['actions'], FaultCase> = {
   skipPeriod: { run: ({ actions }) => actions.skipPeriod() },
   undoSkip: { createDriver: createSkippedStore, run: ({ actions }) => actions.undoSkip() },
   adjustCycleDay: { run: ({ actions }) => actions.adjustCycleDay(18) },
+  discardFutureRecords: { createDriver: createStoreAt('2027-02-10T12:00'), run: ({ actions }) => actions.discardFutureRecords() },
   snoozeEvent: { createDriver: createDay29Store, run: ({ actions }) => actions.snoozeEvent('apply:2027-03-01') },
   saveDayEntry: { createDriver: createDay29Store, run: ({ actions }) => actions.saveDayEntry('2027-03-01', ENTRY_VALUES) },
   setApplicationSite: { run: ({ actions }) => actions.setApplicationSite('leftArm') },

@@ -1,4 +1,5 @@
-import { adjustCycleDay, findExceededRemovalDate } from '@domain/adjustCycleDay';
+import { adjustCycleDay } from '@domain/adjustCycleDay';
+import { findAdjustmentConflict } from '@domain/adjustmentConflict';
 import { getDueDate, getEventKey, isDone } from '@domain/events';
 import { createProjectionIdGenerator, getUpcomingEvents } from '@domain/schedule';
 import { toWallTime, type WallTime } from '@domain/time';
@@ -113,7 +114,9 @@ async function observeState(driver: StoreDriver) {
     asksAboutSchedule: summary.unconfirmedEvents.length > 0,
     skipMethod: summary.skipMethod,
     canUndoSkip: summary.canUndoSkip,
-    canAdjustToDay22: findExceededRemovalDate(adjustCycleDay(data, 22, context)) === null,
+    blockedDays: Array.from({ length: 28 }, (_, index) => index + 1).filter((cycleDay) =>
+      findAdjustmentConflict(adjustCycleDay(data, cycleDay, context)),
+    ),
     nextReminder: shortenTime((await driver.getReminderTimes())[0] ?? ''),
   };
 }

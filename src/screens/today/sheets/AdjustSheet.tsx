@@ -3,11 +3,8 @@ import { AppText } from '@components/ui/AppText';
 import { Callout } from '@components/ui/Callout';
 import { ConfirmationSheet } from '@components/ui/ConfirmationSheet';
 import { useToastPresenter } from '@components/ui/ToastHost';
-import {
-  adjustCycleDay,
-  findExceededRemovalDate,
-  needsScheduleConfirmation,
-} from '@domain/adjustCycleDay';
+import { adjustCycleDay, needsScheduleConfirmation } from '@domain/adjustCycleDay';
+import { findAdjustmentConflict } from '@domain/adjustmentConflict';
 import { getActiveCycle, getCycleDay } from '@domain/cycles';
 import { getToday } from '@domain/time';
 import { getTodaySummary } from '@domain/todaySummary';
@@ -36,13 +33,13 @@ export function AdjustSheet({ onClose }: AdjustSheetProps) {
   const currentDay = getCycleDay(cycle, today);
   const [cycleDay, setCycleDay] = useState(currentDay);
   const [answer, setAnswer] = useState<ScheduleAnswer | null>(null);
-  const [exceededRemovalDates] = useState(() =>
+  const [conflicts] = useState(() =>
     CYCLE_DAYS.map((day) =>
-      day === currentDay ? null : findExceededRemovalDate(adjustCycleDay(data, day, context)),
+      day === currentDay ? null : findAdjustmentConflict(adjustCycleDay(data, day, context)),
     ),
   );
 
-  const removalDate = exceededRemovalDates.find((date) => date !== null);
+  const conflictingRecord = conflicts.find((record) => record !== null);
   const isChanged = cycleDay !== currentDay;
   const asksQuestion = isChanged && needsScheduleConfirmation(data, today);
   const summary = isChanged
@@ -72,12 +69,12 @@ export function AdjustSheet({ onClose }: AdjustSheetProps) {
     >
       <CycleDayGrid
         value={cycleDay}
-        disabledDays={CYCLE_DAYS.filter((day) => exceededRemovalDates[day - 1])}
+        disabledDays={CYCLE_DAYS.filter((day) => conflicts[day - 1])}
         onChange={setCycleDay}
       />
-      {removalDate && (
+      {conflictingRecord && (
         <AppText variant="caption" color="textSecondary">
-          {adjustText.formatBlockedDays(removalDate)}
+          {adjustText.formatBlockedDays(conflictingRecord)}
         </AppText>
       )}
       {summary && (
