@@ -8,6 +8,7 @@ import {
   pressButtons,
   pressToastUndo,
   renderWithHistory,
+  resumeAt,
 } from '@test/support/renderApp';
 
 describe('an event that is due today', () => {
@@ -112,6 +113,36 @@ describe('a patch that came off', () => {
     expect(screen.getByText(/emergency contraception/)).toBeOnTheScreen();
   });
 
+  test('is still asked about after the schedule is confirmed', async () => {
+    await renderWithHistory('2027-02-24T12:00', { week: 2 });
+    await pressButtons('Patch came off');
+    await chooseOption('Yes, on schedule');
+    await pressButtons('Save');
+    expect(screen.getByText('When did it come off?')).toBeOnTheScreen();
+  });
+
+  test('is offered from an early "Patch changed"', async () => {
+    await renderWithHistory('2027-02-05T12:00');
+    await pressButtons('Patch changed', 'Was the old one loose or gone?');
+    expect(screen.getByText('When did it come off?')).toBeOnTheScreen();
+  });
+
+  test('replaces the text of the removal reminder', async () => {
+    const { reminderScheduler } = await renderWithHistory('2027-02-19T12:00', { week: 3 });
+    await pressButtons('Patch came off', 'Save');
+    expect(
+      reminderScheduler.getScheduled().find(({ eventKey }) => eventKey === 'remove:2027-02-22')
+        ?.body,
+    ).toMatch(/replaced it/);
+  });
+
+  test('says that nothing was saved when midnight closes its sheet', async () => {
+    const services = await renderWithHistory('2027-02-04T23:58');
+    await pressButtons('Patch came off');
+    await resumeAt(services, '2027-02-05T00:01');
+    expect(screen.getByRole('alert')).toHaveTextContent(/wasn’t saved/);
+  });
+
   test('first asks about an overdue change', async () => {
     await renderWithHistory('2027-02-11T10:00');
     await pressButtons('Patch came off');
@@ -122,6 +153,16 @@ describe('a patch that came off', () => {
 });
 
 describe('forgotten records', () => {
+  test('"Patch removed" on day 30 records the removal, not a detachment', async () => {
+    await renderWithHistory('2027-03-02T12:00', { week: 3 });
+    await pressButtons('Patch removed');
+    await chooseOption('On time');
+    await pressButtons('Save', 'Patch applied');
+    await chooseOption('On time');
+    await pressButtons('Save');
+    expect(getStatus()).toHaveTextContent(/^Protected/);
+  });
+
   test('"Yes, on schedule" leaves only the latest event to record', async () => {
     await renderWithHistory('2027-02-15T12:00');
     await chooseOption('Yes, on schedule');

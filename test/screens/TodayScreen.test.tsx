@@ -64,6 +64,15 @@ describe('the clock', () => {
     expect(handleRender).not.toHaveBeenCalled();
   });
 
+  test('can be confirmed, which removes the records made under a wrong date', async () => {
+    const services = await renderWithHistory('2027-05-11T12:00');
+    await chooseOption('Yes, on schedule');
+    await pressButtons('Save', 'Patch changed', 'Save');
+    await resumeAt(services, '2027-02-03T12:00');
+    await pressButtons('My phone’s date is right', 'Remove them');
+    expect(getNextAction()).toHaveTextContent('Change patch Mon 8 Feb, 09:00');
+  });
+
   test('claims no status when it is set far back', async () => {
     await resumeAt(await renderWithHistory('2027-02-03T12:00'), '2026-06-01T12:00');
     expect(screen.getByText('Check your phone’s date')).toBeOnTheScreen();
@@ -78,6 +87,12 @@ describe('skip period', () => {
   ] as const)('is not offered %s', async (_title, now, history) => {
     await renderWithHistory(now, history);
     expect(screen.queryByRole('button', { name: 'Skip period' })).toBeNull();
+  });
+
+  test('says that a new patch is needed first during a lapse', async () => {
+    await renderWithHistory('2027-02-19T12:00', { week: 2 });
+    await pressButtons('Skip period');
+    expect(screen.getByText('Put on a new patch now')).toBeOnTheScreen();
   });
 
   test('can be undone from its row', async () => {

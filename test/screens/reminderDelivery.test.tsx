@@ -3,6 +3,7 @@ import type { DeliveryRestrictions } from '@services/reminderScheduler';
 import { createHistoryData } from '@test/support/historyData';
 import {
   createSeededServices,
+  enterText,
   flushUpdates,
   getNextAction,
   getScheduledTimes,
@@ -55,6 +56,26 @@ describe('a notification action', () => {
       reminderScheduler.pressAction(DONE_ACTION);
     });
     await pressButtons('Save');
+    expect(getStatus()).toHaveTextContent(/^Protected/);
+  });
+
+  test('"Done" leaves a form with unsaved input open', async () => {
+    const { reminderScheduler } = await renderWithHistory('2027-02-08T09:05');
+    await pressButtons('How do you feel today?');
+    enterText('Note', 'Headache');
+    await flushUpdates(() => {
+      reminderScheduler.pressAction(DONE_ACTION);
+    });
+    expect(screen.getByText('New patch recorded')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Headache');
+  });
+
+  test('"Done" closes a sheet that would cover its result', async () => {
+    const { reminderScheduler } = await renderWithHistory('2027-02-08T09:05');
+    await openSetting('Sound');
+    await flushUpdates(() => {
+      reminderScheduler.pressAction(DONE_ACTION);
+    });
     expect(getStatus()).toHaveTextContent(/^Protected/);
   });
 

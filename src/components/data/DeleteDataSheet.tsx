@@ -2,6 +2,7 @@ import { AppText } from '@components/ui/AppText';
 import { BulletList } from '@components/ui/BulletList';
 import { Card } from '@components/ui/Card';
 import { ConfirmationSheet } from '@components/ui/ConfirmationSheet';
+import { useToastPresenter } from '@components/ui/ToastHost';
 import { useAppStore } from '@hooks/useAppStore';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { commonText } from '@i18n/common';
@@ -23,6 +24,16 @@ export function DeleteDataSheet({
 }: DeleteDataSheetProps) {
   const { actions } = useAppStore();
   const { run, errorMessage } = useAsyncAction();
+  const showToast = useToastPresenter();
+
+  function deleteData() {
+    run(async () => {
+      await actions.deleteAllData();
+      // This also replaces a toast whose Undo would write deleted data back.
+      showToast({ message: dataText.deleted });
+    }, dataText.deleteFailed);
+  }
+
   return (
     <ConfirmationSheet
       title={title}
@@ -31,9 +42,7 @@ export function DeleteDataSheet({
       cancelLabel={commonText.cancel}
       isDestructive
       errorMessage={errorMessage}
-      onConfirm={() => {
-        run(actions.deleteAllData, dataText.deleteFailed);
-      }}
+      onConfirm={deleteData}
       onClose={onClose}
     >
       <Card>

@@ -141,7 +141,7 @@ export function SheetFrame({
         ]}
       >
         <View style={[layout.row, styles.header]}>
-          <View ref={titleRef} accessible role="heading" style={layout.fill}>
+          <View ref={titleRef} tabIndex={-1} accessible role="heading" style={styles.title}>
             <AppText variant="sheetTitle">{title}</AppText>
           </View>
           <IconButton icon={X} label={commonText.close} onPress={onClose} />
@@ -169,6 +169,7 @@ const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   header: { paddingHorizontal: 20, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  title: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   scrollView: { flexGrow: 0, flexShrink: 1 },
   section: { gap: spacing.md, paddingHorizontal: 20 },
   footer: { gap: spacing.sm, paddingTop: spacing.lg },

@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, use, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '@theme/layout';
 import { SheetFrame, type SheetProps } from './SheetFrame';
@@ -6,6 +6,8 @@ import { SheetFrame, type SheetProps } from './SheetFrame';
 interface SheetHostHandle {
   showSheet: (id: string, props: SheetProps) => void;
   hideSheet: (id: string) => void;
+  /** Asks the owner of each open sheet to close it. */
+  closeSheets: () => void;
 }
 
 interface SheetEntry {
@@ -15,7 +17,15 @@ interface SheetEntry {
   isOpen: boolean;
 }
 
-export const SheetHostContext = createContext<SheetHostHandle | null>(null);
+const SheetHostContext = createContext<SheetHostHandle | null>(null);
+
+export function useSheetHost(): SheetHostHandle {
+  const host = use(SheetHostContext);
+  if (!host) {
+    throw new Error('useSheetHost requires a SheetHost ancestor.');
+  }
+  return host;
+}
 
 interface SheetHostProps {
   children: ReactNode;
@@ -27,9 +37,16 @@ interface SheetHostProps {
  */
 export function SheetHost({ children }: SheetHostProps) {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
-  const handle = useMemo<SheetHostHandle>(
-    () => ({
+  const handle = useMemo<SheetHostHandle>(() => {
+    const closeHandlers = new Map<string, () => void>();
+    return {
+      closeSheets() {
+        closeHandlers.forEach((closeSheet) => {
+          closeSheet();
+        });
+      },
       showSheet(id, props) {
+        closeHandlers.set(id, props.onClose);
         const shownEntry = { id, props, isOpen: true };
         setEntries((current) =>
           current.some((entry) => entry.id === id)
@@ -38,13 +55,13 @@ export function SheetHost({ children }: SheetHostProps) {
         );
       },
       hideSheet(id) {
+        closeHandlers.delete(id);
         setEntries((current) =>
           current.map((entry) => (entry.id === id ? { ...entry, isOpen: false } : entry)),
         );
       },
-    }),
-    [],
-  );
+    };
+  }, []);
   const topEntry = entries.findLast(({ isOpen }) => isOpen);
 
   return (

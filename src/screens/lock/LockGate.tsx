@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SheetHost } from '@components/ui/SheetHost';
+import { ToastHost } from '@components/ui/ToastHost';
 import { useLockState } from '@hooks/useAppStore';
 import { useTheme } from '@hooks/useTheme';
 import { isContentAccessible } from '@store/lockController';
@@ -37,7 +38,9 @@ export function LockGate({ children }: LockGateProps) {
         <View style={[StyleSheet.absoluteFill, background]}>
           {!isOpen && status !== 'loading' && (
             <SheetHost>
-              <LockScreen />
+              <ToastHost>
+                <LockScreen />
+              </ToastHost>
             </SheetHost>
           )}
         </View>

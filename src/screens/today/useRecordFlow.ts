@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useToastPresenter } from '@components/ui/ToastHost';
 import type { LocalDate } from '@domain/dates';
 import {
   findPendingEvent,
@@ -12,6 +13,7 @@ import { getToday } from '@domain/time';
 import { useAppStore, useCurrentDate } from '@hooks/useAppStore';
 import { useToastAction } from '@hooks/useToastAction';
 import { recordText } from '@i18n/record';
+import type { ScheduleAnswer } from './sheets/ScheduleAnswerOptions';
 import { useRecordFeedback } from './useRecordFeedback';
 
 export type RecordKind = 'newPatch' | 'removal';
@@ -22,6 +24,7 @@ export interface TodaySheet {
   name: TodaySheetName;
   /** The question that must be answered before the sheet `name` opens. */
   question?: 'schedule' | 'overduePatch';
+  initialAnswer?: ScheduleAnswer;
 }
 
 export interface RecordFlow {
@@ -38,11 +41,18 @@ export interface RecordFlow {
 export function useRecordFlow(): RecordFlow {
   const { actions, store } = useAppStore();
   const runAction = useToastAction();
+  const showToast = useToastPresenter();
   const acknowledgeRecord = useRecordFeedback();
   const currentDate = useCurrentDate();
   const [opened, setOpened] = useState<{ sheet: TodaySheet | null; date: LocalDate } | null>(null);
   // A sheet closes at midnight, because what it offers depends on the date.
   const sheet = opened?.date === currentDate ? opened.sheet : null;
+  const hasSheetExpired = Boolean(opened?.sheet) && sheet === null;
+  useEffect(() => {
+    if (hasSheetExpired) {
+      showToast({ message: recordText.sheetExpired, isError: true });
+    }
+  }, [hasSheetExpired, showToast]);
 
   function setSheet(nextSheet: TodaySheet | null) {
     setOpened({ sheet: nextSheet, date: getToday(store.getState().time) });
@@ -51,11 +61,12 @@ export function useRecordFlow(): RecordFlow {
   function openSheet(name: TodaySheetName) {
     const { data, time } = store.getState();
     const today = getToday(time);
-    const takesPatchOff = name === 'removal' || name === 'cameOff';
-    const isRecord = takesPatchOff || name === 'newPatch' || name === 'skipWithPatch';
+    const isRemovalNext = getPendingEvents(data.events)[0]?.type === 'remove';
+    const isDetachment = name === 'cameOff' || (name === 'removal' && !isRemovalNext);
+    const isRecord = ['newPatch', 'removal', 'cameOff', 'skipWithPatch'].includes(name);
     if (isRecord && getUnconfirmedEvents(data.events, today).length > 0) {
       setSheet({ name, question: 'schedule' });
-    } else if (takesPatchOff && getOverduePatchEvents(data.events, today).length > 0) {
+    } else if (isDetachment && getOverduePatchEvents(data.events, today).length > 0) {
       setSheet({ name, question: 'overduePatch' });
     } else {
       setSheet({ name });

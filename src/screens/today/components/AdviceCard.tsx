@@ -16,7 +16,7 @@ export function AdviceCard({ status }: AdviceCardProps) {
       </Card>
     );
   }
-  return status.reason === 'backupPeriod' && status.isAfterLapse ? (
+  return status.level === 'reduced' && status.isAfterLapse ? (
     <Card title={statusText.stepsTitle}>
       <AppText>{statusText.emergencyAdvice}</AppText>
     </Card>

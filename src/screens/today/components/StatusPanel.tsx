@@ -24,6 +24,7 @@ const guideTopicByReason: Partial<Record<ProtectionStatus['reason'], GuideTopicI
   wearLimitExceeded: 'lateChange',
   applyOverdue: 'lateFirstPatch',
   detached: 'detachment',
+  backupInterrupted: 'detachment',
   detachmentLimitExceeded: 'detachment',
   detachmentTimeUnknown: 'detachment',
 };

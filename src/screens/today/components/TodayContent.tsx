@@ -17,7 +17,7 @@ import { spacing } from '@theme/metrics';
 import { useRecordFlow } from '../useRecordFlow';
 import { useReminderActions } from '../useReminderActions';
 import { useSelectedDay } from '../useSelectedDay';
-import { ScheduleQuestionCard } from '../sheets/ScheduleQuestion';
+
 import { TodaySheets } from '../sheets/TodaySheets';
 import { AdviceCard } from './AdviceCard';
 import { CorrectionRows } from './CorrectionRows';
@@ -26,6 +26,7 @@ import { DeliveryBanner } from './DeliveryBanner';
 import { EntryCard } from './EntryCard';
 import { NextActionCard } from './NextActionCard';
 import { PatchRows } from './PatchRows';
+import { ScheduleQuestionCard } from './ScheduleQuestionCard';
 import { StatusPanel } from './StatusPanel';
 
 const MIN_RING_SIZE = 136;

@@ -1,7 +1,10 @@
 import { useState } from 'react';
+import { eventIcons } from '@components/cycle/eventIcons';
 import { StartAnswerOptions } from '@components/cycle/StartAnswerOptions';
 import { Callout } from '@components/ui/Callout';
 import { ConfirmationSheet } from '@components/ui/ConfirmationSheet';
+import { ListGroup } from '@components/ui/ListGroup';
+import { ListRow } from '@components/ui/ListRow';
 import { getPendingEvents, isNewPatch } from '@domain/events';
 import { getPatchState } from '@domain/patchState';
 import { getUnconfirmedEvents } from '@domain/reconcileOverdueEvents';
@@ -20,10 +23,11 @@ import { useRecordTime } from './useRecordTime';
 interface NewPatchSheetProps {
   /** A skip records the patch at the current time, so it does not ask when. */
   isSkip: boolean;
+  onReportDetachment: () => void;
   onClose: () => void;
 }
 
-export function NewPatchSheet({ isSkip, onClose }: NewPatchSheetProps) {
+export function NewPatchSheet({ isSkip, onReportDetachment, onClose }: NewPatchSheetProps) {
   const { actions } = useAppStore();
   const data = useInitialData();
   const context = usePreviewContext();
@@ -54,7 +58,7 @@ export function NewPatchSheet({ isSkip, onClose }: NewPatchSheetProps) {
   function saveRecord() {
     run(async () => {
       await actions.recordNewPatch({
-        doneAt: recordTime.resolveDoneAt() ?? doneAt,
+        doneAt,
         isSkip,
         startMethod,
       });
@@ -88,6 +92,17 @@ export function NewPatchSheet({ isSkip, onClose }: NewPatchSheetProps) {
           value={startMethod ?? null}
           onChange={setStartMethod}
         />
+      )}
+      {result?.effect === 'replacement' && patchState === 'on' && (
+        <ListGroup>
+          <ListRow
+            icon={eventIcons.detach}
+            tone="warning"
+            title={recordText.oldPatchQuestion}
+            detail={recordText.oldPatchDetail}
+            onPress={onReportDetachment}
+          />
+        </ListGroup>
       )}
       {isSecondSkip && <Callout message={skipText.consecutiveNote} />}
     </ConfirmationSheet>

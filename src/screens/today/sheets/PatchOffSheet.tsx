@@ -28,7 +28,7 @@ export function PatchOffSheet({ cameOff, onClose }: PatchOffSheetProps) {
 
   const title = cameOff ? recordText.whenCameOff : recordText.whenRemoved;
   const [nextEvent] = getPendingEvents(data.events);
-  const { timeOptions, doneAt, resolveDoneAt, timeError } = useRecordTime({
+  const { timeOptions, doneAt, timeError } = useRecordTime({
     label: title,
     schedule: data,
     time: context,
@@ -43,7 +43,7 @@ export function PatchOffSheet({ cameOff, onClose }: PatchOffSheetProps) {
 
   function saveRecord() {
     run(async () => {
-      await actions.recordPatchOff(resolveDoneAt());
+      await actions.recordPatchOff(doneAt);
       onClose();
       acknowledgeRecord(isDetachment ? recordText.detachmentSaved : recordText.removalSaved);
     });

@@ -4,9 +4,12 @@ import { useToastPresenter } from '@components/ui/ToastHost';
 import { getActiveCycle, getDateOfCycleDay } from '@domain/cycles';
 import { getDueDate } from '@domain/events';
 import { REMOVAL_DAY } from '@domain/limits';
+import { getPatchState } from '@domain/patchState';
+import { getOverduePatchEvents } from '@domain/reconcileOverdueEvents';
 import { undoSkip } from '@domain/skipPeriod';
+import { getToday } from '@domain/time';
 import { getTodaySummary } from '@domain/todaySummary';
-import { useAppStore, useCurrentDate, useInitialData } from '@hooks/useAppStore';
+import { useAppStore, useInitialData } from '@hooks/useAppStore';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useTimeFormatter } from '@hooks/useTimeFormatter';
 import { useToastAction } from '@hooks/useToastAction';
@@ -20,8 +23,11 @@ interface SkipSheetProps {
 
 export function PlannedSkipSheet({ onClose }: SkipSheetProps) {
   const { actions } = useAppStore();
-  const { cycles } = useInitialData();
-  const today = useCurrentDate();
+  const { cycles, events } = useInitialData();
+  const context = usePreviewContext();
+  const today = getToday(context);
+  const needsPatchNow =
+    getPatchState(events) === 'detached' || getOverduePatchEvents(events, today).length > 0;
   const showToast = useToastPresenter();
   const runAction = useToastAction();
   const { run, errorMessage } = useAsyncAction();
@@ -47,6 +53,7 @@ export function PlannedSkipSheet({ onClose }: SkipSheetProps) {
       onConfirm={saveSkip}
       onClose={onClose}
     >
+      {needsPatchNow && <Callout tone="warning" message={skipText.patchNeededNow} />}
       <Callout
         tone="info"
         message={skipText.formatPlan(getDateOfCycleDay(getActiveCycle(cycles), REMOVAL_DAY), today)}

@@ -2,7 +2,7 @@ import type { RecordFlow, TodaySheet } from '../useRecordFlow';
 import { AdjustSheet } from './AdjustSheet';
 import { NewPatchSheet } from './NewPatchSheet';
 import { PatchOffSheet } from './PatchOffSheet';
-import { ScheduleQuestionSheet } from './ScheduleQuestion';
+import { ScheduleQuestionSheet } from './ScheduleQuestionSheet';
 import { SiteSheet } from './SiteSheet';
 import { PlannedSkipSheet, UndoSkipSheet } from './SkipSheets';
 
@@ -21,7 +21,15 @@ export function TodaySheets({ sheet, flow }: TodaySheetsProps) {
   switch (sheet.name) {
     case 'newPatch':
     case 'skipWithPatch':
-      return <NewPatchSheet isSkip={sheet.name === 'skipWithPatch'} onClose={closeSheet} />;
+      return (
+        <NewPatchSheet
+          isSkip={sheet.name === 'skipWithPatch'}
+          onReportDetachment={() => {
+            flow.openSheet('cameOff');
+          }}
+          onClose={closeSheet}
+        />
+      );
     case 'removal':
     case 'cameOff':
       return <PatchOffSheet cameOff={sheet.name === 'cameOff'} onClose={closeSheet} />;

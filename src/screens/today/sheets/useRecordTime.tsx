@@ -13,7 +13,7 @@ import {
   type Instant,
   type TimeContext,
 } from '@domain/time';
-import { useAppStore } from '@hooks/useAppStore';
+
 import { useTimeFormatter } from '@hooks/useTimeFormatter';
 import { commonText } from '@i18n/common';
 import { recordText } from '@i18n/record';
@@ -31,10 +31,9 @@ interface RecordTimeOptions {
 
 interface RecordTime {
   timeOptions: ReactNode;
-  /** The chosen time as of the last render. Null for "Not sure". */
+  /** The time that the sheet shows and describes. Null for "Not sure". */
   doneAt: Instant | null;
-  /** The chosen time as of this call, which differs from `doneAt` for "Just now". */
-  resolveDoneAt: () => Instant | null;
+
   timeError: string | null;
 }
 
@@ -46,7 +45,6 @@ export function useRecordTime({
   dueEvent,
   allowsUnknown,
 }: RecordTimeOptions): RecordTime {
-  const { clock } = useAppStore().services;
   const { formatInstant } = useTimeFormatter();
   const { timeZone } = time;
   const [choice, setChoice] = useState<TimeChoice>('now');
@@ -55,10 +53,15 @@ export function useRecordTime({
   const earliestTime = getEarliestRecordTime(schedule, time);
   const dueTime =
     dueEvent && getDueDate(dueEvent) < getToday(time) ? toInstant(dueEvent.dueAt, timeZone) : null;
+  // The picker has no seconds, so the minute of the previous record counts as that record's time.
+  const customInstant =
+    customTime === toWallTime(earliestTime, timeZone)
+      ? earliestTime
+      : toInstant(customTime, timeZone);
   const doneAt = {
     now: time.now,
     onTime: dueTime,
-    custom: toInstant(customTime, timeZone),
+    custom: customInstant,
     unknown: null,
   }[choice];
   const errorCode = doneAt === null ? null : findRecordTimeError(schedule, doneAt, time);
@@ -84,7 +87,7 @@ export function useRecordTime({
 
   return {
     doneAt,
-    resolveDoneAt: () => (choice === 'now' ? clock.getTime().now : doneAt),
+
     timeError: errorCode && errorMessages[errorCode],
     timeOptions: (
       <>
