@@ -19,7 +19,7 @@ test('a count schedules one refill reminder 14 days before the first missing pat
 }) => {
   await enterCount(app, '3');
   await app.pressButtons('Patches left');
-  await expect(app.getText(/None for Mon 8 Mar/)).toBeVisible();
+  await expect(app.getText(/none for Mon 8 Mar/)).toBeVisible();
   await expect(app.getScheduledReminders().filter({ hasText: 'order more' })).toHaveText([
     /^Mon 22 Feb, 09:00/,
   ]);

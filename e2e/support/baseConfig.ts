@@ -35,7 +35,7 @@ export function createServer(command: string, port: number, nodeEnvironment = 'd
 export function createBuildServer(mode: 'development' | 'production') {
   const options = `--config dev/vite.config.mts --mode ${mode}`;
   return createServer(
-    `npx vite build ${options} --logLevel warn && npx vite preview ${options}`,
+    `npx vite build ${options} --logLevel error && npx vite preview ${options}`,
     BUILD_SERVER_PORT,
     mode,
   );

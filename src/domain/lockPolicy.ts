@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from './dates';
 import type { Instant } from './time';
 
 export const PIN_LENGTH = 4;
-export const FREE_ATTEMPT_COUNT = 5;
+const FREE_ATTEMPT_COUNT = 5;
 export const BACKGROUND_TIMEOUT_MS = 30_000;
 /** Applies when a system dialog that the app opened sent it to the background. */
 export const SYSTEM_DIALOG_TIMEOUT_MS = 10 * MINUTE_MS;

@@ -28,7 +28,7 @@ import {
 } from './time';
 
 export const MAX_REMINDER_COUNT = 50;
-export const FOLLOW_UP_HOURS = 3;
+const FOLLOW_UP_HOURS = 3;
 const SNOOZE_HOURS = 1;
 const SNOOZE_MARGIN_MINUTES = 15;
 const REMINDER_CYCLE_COUNT = 2;

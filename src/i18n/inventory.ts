@@ -1,6 +1,10 @@
 import type { LocalDate } from '@domain/dates';
 import { MAX_PATCH_INVENTORY_COUNT } from '@domain/limits';
-import { PATCHES_PER_BOX, REFILL_NOTICE_DAYS } from '@domain/patchInventory';
+import {
+  PATCHES_PER_BOX,
+  REFILL_NOTICE_DAYS,
+  type InventoryForecast,
+} from '@domain/patchInventory';
 import { formatCount, formatDate } from './format';
 
 export const inventoryText = {
@@ -17,6 +21,11 @@ export const inventoryText = {
   formatCountLeft: (count: number) =>
     count === 0 ? 'No patches left' : `${formatCount(count, 'patch', 'patches')} left`,
   formatRunOut: (date: LocalDate) => `None for ${formatDate(date, 'short')}`,
-  formatRefill: (date: LocalDate) => `Order more by ${formatDate(date, 'short')}.`,
-  refillNow: 'Time to order more.',
+  formatForecast({ runOutDate, refillDate }: InventoryForecast, today: LocalDate): string {
+    const advice =
+      refillDate <= today
+        ? 'Time to order more.'
+        : `Order more by ${formatDate(refillDate, 'short')}.`;
+    return `You’ll have none for ${formatDate(runOutDate, 'short')}.\n${advice}`;
+  },
 };

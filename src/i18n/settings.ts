@@ -1,3 +1,4 @@
+import { SOUND_IDS } from '@constants/sounds';
 import type { LocalDate } from '@domain/dates';
 import type { CycleMode, ScheduledEventType, Settings } from '@domain/schemas';
 import { formatDate } from './format';
@@ -11,8 +12,8 @@ export const settingsText = {
   reminderTime: 'Reminder time',
   advanceReminder: 'Advance reminder',
   sound: 'Sound',
-  soundMessage: 'Tap a sound to hear it.',
-  soundFailed: 'Couldn’t play this sound. It is still your reminder sound.',
+  soundMessage: `Tap any of the ${SOUND_IDS.length} sounds to hear it.`,
+  soundFailed: 'Couldn’t play this sound just now.',
   messageTexts: 'Message texts',
   messageTextsNote: 'These can show on your lock screen. Leave one empty to use the standard text.',
   lockScreenPreview: 'On your lock screen',

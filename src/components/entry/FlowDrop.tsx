@@ -1,6 +1,7 @@
 import Svg, { Path } from 'react-native-svg';
 import type { Flow } from '@domain/schemas';
 import { useTheme } from '@hooks/useTheme';
+import type { ColorName } from '@theme/colors';
 
 const DROP_PATH = 'M12 2.5 C12 2.5 5 10 5 14.6 A7 7 0 0 0 19 14.6 C19 10 12 2.5 12 2.5 Z';
 
@@ -15,17 +16,18 @@ const fillPaths: Record<Flow, string | null> = {
 interface FlowDropProps {
   level: Flow;
   size: number;
+  color?: ColorName;
 }
 
-export function FlowDrop({ level, size }: FlowDropProps) {
+export function FlowDrop({ level, size, color = 'flow' }: FlowDropProps) {
   const { colors } = useTheme();
   const fillPath = fillPaths[level];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" fill="none">
-      {fillPath !== null && <Path d={fillPath} fill={colors.flow} />}
+      {fillPath !== null && <Path d={fillPath} fill={colors[color]} />}
       <Path
         d={DROP_PATH}
-        stroke={level === 'none' ? colors.textSecondary : colors.flow}
+        stroke={level === 'none' ? colors.textSecondary : colors[color]}
         strokeWidth={1.6}
         strokeLinejoin="round"
       />

@@ -51,7 +51,7 @@ export function PatchInventoryScreen() {
           icon={Package}
           tone={forecast.refillDate <= today ? 'warning' : 'primary'}
           title={inventoryText.formatCountLeft(forecast.patchInventoryCount)}
-          message={`${inventoryText.formatRunOut(forecast.runOutDate)}. ${forecast.refillDate <= today ? inventoryText.refillNow : inventoryText.formatRefill(forecast.refillDate)}`}
+          message={inventoryText.formatForecast(forecast, today)}
         >
           <Button
             label={inventoryText.addFullBox}

@@ -10,7 +10,7 @@ import { radii, sizes } from '@theme/metrics';
 import { getDayMarks, type DayMark } from './dayMarks';
 import { MarkShape } from './MarkShape';
 
-const SHAPE_SIZE = 36;
+const SHAPE_SIZE = 37;
 const SURROUNDING_MARKS: DayMark[] = ['patchFreeDay', 'expectedPeriod', 'removal', 'newPatch'];
 const SMALL_MARKS: DayMark[] = ['problem', 'flow', 'otherEntry', 'note'];
 
@@ -50,36 +50,38 @@ export function DayCell({ day, today, startsBand, endsBand, onPress }: DayCellPr
       onPress={() => {
         onPress(day);
       }}
-      style={({ pressed }) => [layout.fill, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.cell,
+        layout.centered,
+        marks.includes('patchDay') && { backgroundColor: colors.primaryContainer },
+        startsBand && styles.bandStart,
+        endsBand && styles.bandEnd,
+        pressed && styles.pressed,
+      ]}
     >
-      <View
-        style={[
-          styles.band,
-          layout.centered,
-          marks.includes('patchDay') && { backgroundColor: colors.primaryContainer },
-          startsBand && styles.bandStart,
-          endsBand && styles.bandEnd,
-        ]}
+      {visibleShapes.map((mark) => (
+        <View key={mark} style={styles.layer}>
+          <MarkShape mark={mark} size={SHAPE_SIZE} />
+        </View>
+      ))}
+      {isToday && (
+        <View style={[styles.layer, styles.today, { borderColor: colors.textPrimary }]} />
+      )}
+      <AppText
+        variant={isEmphasized ? 'bodyStrong' : 'body'}
+        color={getNumberColor(marks)}
+        isConstrained
       >
-        {visibleShapes.map((mark) => (
-          <View key={mark} style={styles.layer}>
-            <MarkShape mark={mark} size={SHAPE_SIZE} />
-          </View>
-        ))}
-        {isToday && (
-          <View style={[styles.layer, styles.today, { borderColor: colors.textPrimary }]} />
-        )}
-        <AppText
-          variant={isEmphasized ? 'bodyStrong' : 'body'}
-          color={getNumberColor(marks)}
-          isConstrained
-        >
-          {Number(day.date.slice(8))}
-        </AppText>
-      </View>
+        {Number(day.date.slice(8))}
+      </AppText>
       <View style={[styles.smallMarks, layout.centered]}>
         {smallMarks.map((mark) => (
-          <MarkShape key={mark} mark={mark} size={SHAPE_SIZE} />
+          <MarkShape
+            key={mark}
+            mark={mark}
+            size={SHAPE_SIZE}
+            color={marks.includes('newPatch') ? 'onPrimary' : undefined}
+          />
         ))}
       </View>
     </Pressable>
@@ -87,7 +89,7 @@ export function DayCell({ day, today, startsBand, endsBand, onPress }: DayCellPr
 }
 
 const styles = StyleSheet.create({
-  band: { height: sizes.touchTarget },
+  cell: { flex: 1, height: 46 },
   bandStart: { borderTopLeftRadius: radii.control, borderBottomLeftRadius: radii.control },
   bandEnd: { borderTopRightRadius: radii.control, borderBottomRightRadius: radii.control },
   pressed: { opacity: 0.6 },
@@ -98,5 +100,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.control,
   },
-  smallMarks: { flexDirection: 'row', gap: 3, height: 14, paddingBottom: 2 },
+  smallMarks: { position: 'absolute', bottom: 6.5, flexDirection: 'row', gap: 2, height: 9 },
 });

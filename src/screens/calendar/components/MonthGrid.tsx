@@ -18,8 +18,8 @@ export function MonthGrid({ weeks, today, onPressDay }: MonthGridProps) {
   // The second week of a month is always complete.
   const weekdayDates = weeks[1]?.flatMap((day) => day?.date ?? []);
   return (
-    <View>
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
         {weekdayDates?.map((date) => (
           <AppText
             key={date}
@@ -56,6 +56,6 @@ export function MonthGrid({ weeks, today, onPressDay }: MonthGridProps) {
 }
 
 const styles = StyleSheet.create({
-  weekdays: { paddingBottom: spacing.sm },
+  grid: { gap: spacing.xs + 2 },
   week: { flexDirection: 'row' },
 });

@@ -3,8 +3,8 @@ import { ConfirmationSheet } from '@components/ui/ConfirmationSheet';
 import { RadioGroup } from '@components/ui/RadioGroup';
 import { SOUND_IDS, type SoundId } from '@constants/sounds';
 import { useAppStore, useSettings } from '@hooks/useAppStore';
-import { useAsyncAction } from '@hooks/useAsyncAction';
 import { commonText } from '@i18n/common';
+import { errorText } from '@i18n/errors';
 import { settingsText } from '@i18n/settings';
 import { soundLabels } from '@i18n/sounds';
 
@@ -18,17 +18,19 @@ export function SoundSheet({ onClose }: SoundSheetProps) {
   const { actions, services } = useAppStore();
   const { logger, soundPlayer } = services;
   const { soundId } = useSettings();
-  const { run, errorMessage } = useAsyncAction();
-  const [playbackError, setPlaybackError] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   useEffect(() => soundPlayer.stopSound, [soundPlayer]);
 
+  const createErrorHandler = (message: string) => (error: unknown) => {
+    logger.logError('chooseSound', error);
+    setErrorMessage(message);
+  };
+
+  // Unlike a form, this accepts a tap while the previous one is being saved, so the last tap wins.
   function chooseSound(chosenId: SoundId) {
-    run(() => actions.updateSettings({ soundId: chosenId }));
-    setPlaybackError(null);
-    soundPlayer.playSound(chosenId).catch((error: unknown) => {
-      logger.logError('playSound', error);
-      setPlaybackError(settingsText.soundFailed);
-    });
+    setErrorMessage(null);
+    soundPlayer.playSound(chosenId).catch(createErrorHandler(settingsText.soundFailed));
+    actions.updateSettings({ soundId: chosenId }).catch(createErrorHandler(errorText.saveFailed));
   }
 
   return (
@@ -36,7 +38,7 @@ export function SoundSheet({ onClose }: SoundSheetProps) {
       title={settingsText.sound}
       message={settingsText.soundMessage}
       confirmLabel={commonText.done}
-      errorMessage={errorMessage ?? playbackError}
+      errorMessage={errorMessage}
       onConfirm={onClose}
       onClose={onClose}
     >

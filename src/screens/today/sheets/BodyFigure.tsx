@@ -2,7 +2,7 @@ import Svg, { Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 'react-n
 import { useTheme } from '@hooks/useTheme';
 
 export const FIGURE_WIDTH = 156;
-export const FIGURE_HEIGHT = 256;
+const FIGURE_HEIGHT = 256;
 
 /** The right half of the outline, from the neck to the inner thigh. The left half mirrors it. */
 const HALF_OUTLINE = [
