@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { findPendingEvent } from '@domain/events';
+import { findPendingEvent, getEventKey, getPendingEvents } from '@domain/events';
 import { findDetachment } from '@domain/patchState';
 import { planReminders, type PlannedReminder } from '@domain/reminderPlan';
 import type { AppData } from '@domain/schemas';
@@ -23,8 +23,12 @@ function getReminderBody(planned: PlannedReminder, { events, settings }: AppData
   if (kind !== 'first' && kind !== 'followUp' && kind !== 'snooze') {
     return notificationBodies[kind];
   }
-  // While a patch is off, she needs a new one and must not be told to start her break.
-  const isOverridden = planned.eventType === 'remove' && findDetachment(events) !== undefined;
+  // While the last patch before a break is off, she needs a new one, not the start of her break.
+  const [nextEvent] = getPendingEvents(events);
+  const isOverridden =
+    nextEvent?.type === 'remove' &&
+    planned.eventKey === getEventKey(nextEvent) &&
+    findDetachment(events) !== undefined;
   return isOverridden ? notificationBodies.detachment : settings.messages[planned.eventType];
 }
 
