@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { DAY_MS, HOUR_MS } from '@domain/dates';
+import { useIntervalRender } from '@hooks/useIntervalRender';
 import { createTimeFormatter } from '@i18n/format';
 import { saveState } from '@store/persistence';
 import { createSampleHistory } from '../sampleHistory';
@@ -11,19 +11,6 @@ import { ReminderSection } from './ReminderSection';
 const POLL_INTERVAL_MS = 250;
 const clockSteps = { '+1 hour': HOUR_MS, '+1 day': DAY_MS, '+1 week': 7 * DAY_MS };
 const sampleDayCounts = { 'Load 6 months': 183, 'Load 1 year': 365, 'Load 10 years': 3653 };
-
-/** The scheduler and the clock emit no events, so the panel renders again on an interval. */
-function usePolling(): void {
-  const [, setTickCount] = useState(0);
-  useEffect(() => {
-    const intervalId = setInterval(() => {
-      setTickCount((count) => count + 1);
-    }, POLL_INTERVAL_MS);
-    return () => {
-      clearInterval(intervalId);
-    };
-  }, []);
-}
 
 function ButtonRow({
   values,
@@ -55,7 +42,8 @@ interface DeveloperPanelProps {
 export function DeveloperPanel({
   preview: { services, scheduler, appLifecycle, lastRequest },
 }: DeveloperPanelProps) {
-  usePolling();
+  // The scheduler and the clock emit no events.
+  useIntervalRender(POLL_INTERVAL_MS);
   const settings = useStore(deviceSettings);
   const request = useStore(lastRequest);
   const time = services.clock.getTime();

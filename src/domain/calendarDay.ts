@@ -8,3 +8,9 @@ export function buildCalendarDay(history: History, date: LocalDate): CalendarDay
   }
   return day;
 }
+
+/** Returns false for a missing `day` and for one outside every cycle. */
+export function isPatchDay(day: CalendarDay | null | undefined): boolean {
+  const phase = day?.position?.phase;
+  return phase !== undefined && phase !== 'patchFree';
+}

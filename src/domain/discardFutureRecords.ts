@@ -1,6 +1,6 @@
 import { createCycle, getActiveCycle, getEndDateAfterRemoval, updateActiveCycle } from './cycles';
 import { getLaterDate } from './dates';
-import { getDoneTime, getDueDate, getEventDate, isDone } from './events';
+import { getDoneTime, getDueDate, getEventDate, isDone, isScheduled } from './events';
 import { rollOverCycles } from './rollover';
 import {
   createScheduledEvents,
@@ -32,7 +32,7 @@ export function discardFutureRecords(
     .map((event) => (earlierCycleIds.has(event.cycleId) ? event : { ...event, cycleId: cycle.id }));
 
   const latestEvent = retainedEvents.findLast(
-    ({ cycleId, type }) => cycleId === cycle.id && type !== 'detach' && type !== 'replace',
+    (event) => event.cycleId === cycle.id && isScheduled(event),
   );
   const pendingEvents = createScheduledEvents(
     cycle,

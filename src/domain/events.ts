@@ -46,6 +46,11 @@ export function isPending(event: PatchEvent): event is PendingEvent {
   return event.doneAt === null && !event.isMissed;
 }
 
+/** Returns false for a detachment or a replacement. */
+export function isScheduled({ type }: PatchEvent): boolean {
+  return type !== 'detach' && type !== 'replace';
+}
+
 export function isNewPatch({ type }: PatchEvent): boolean {
   return type === 'apply' || type === 'change' || type === 'replace';
 }

@@ -1,6 +1,6 @@
 import type { CycleSummary } from '@domain/cycleReport';
 import type { LocalDate } from '@domain/dates';
-import { isDone } from '@domain/events';
+import { isDone, isScheduled } from '@domain/events';
 import type { Cycle, PatchEvent } from '@domain/schemas';
 import { formatCount, formatDate, type TimeFormatter } from './format';
 import { siteLabel } from './labels';
@@ -56,9 +56,9 @@ export function describeTimelineEvent(
 ): string[] {
   const { type, dueAt, isTimeUnknown, eventSource, applicationSite, backupContraceptionEndsAt } =
     event;
-  const isScheduled = type !== 'detach' && type !== 'replace';
+
   return [
-    isScheduled && `Due ${formatWallTime(dueAt)}`,
+    isScheduled(event) && `Due ${formatWallTime(dueAt)}`,
     isTimeUnknown && `Time not known, noted ${formatWallTime(dueAt)}`,
     isDone(event) &&
       eventSource === 'recorded' &&

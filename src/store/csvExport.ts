@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { buildCalendarDays, type CalendarDay, type History } from '@domain/calendar';
 import { getLaterDate, HOUR_MS, type LocalDate } from '@domain/dates';
 import { getEventOutcome } from '@domain/eventOutcome';
-import { getEventDate } from '@domain/events';
+import { getEventDate, isScheduled } from '@domain/events';
 import type { PatchEvent } from '@domain/schemas';
 import { getEarlierEntries, selectCycles, type CycleRange } from '@domain/statistics';
 import { getDatePart, getTimePart } from '@domain/time';
@@ -31,10 +31,6 @@ function formatNote(note: string): string {
 
 function formatWallTime(value: string): string {
   return `${getDatePart(value)} ${getTimePart(value)}`;
-}
-
-function isScheduled({ type }: PatchEvent): boolean {
-  return type !== 'detach' && type !== 'replace';
 }
 
 function formatDoneTime({ doneAt, isTimeUnknown, eventSource }: PatchEvent): string {

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { getRemainingRetryDelay } from '@domain/lockPolicy';
 import { useAppStore, useLockState } from '@hooks/useAppStore';
 import { useAsyncAction } from '@hooks/useAsyncAction';
+import { useIntervalRender } from '@hooks/useIntervalRender';
 import { lockText } from '@i18n/lock';
 import { PinPad } from './PinPad';
 
@@ -11,20 +12,9 @@ const COUNTDOWN_INTERVAL_MS = 1000;
 function useRetryDelay(): number {
   const { clock } = useAppStore().services;
   const attempts = useLockState((state) => state.attempts);
-  const [, setTickCount] = useState(0);
+
   const delay = getRemainingRetryDelay(attempts, clock.getTime().now);
-  const isDelayed = delay > 0;
-  useEffect(() => {
-    if (!isDelayed) {
-      return undefined;
-    }
-    const intervalId = setInterval(() => {
-      setTickCount((count) => count + 1);
-    }, COUNTDOWN_INTERVAL_MS);
-    return () => {
-      clearInterval(intervalId);
-    };
-  }, [isDelayed]);
+  useIntervalRender(delay > 0 ? COUNTDOWN_INTERVAL_MS : null);
   return delay;
 }
 

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@components/ui/AppText';
 import type { CalendarDay } from '@domain/calendar';
+import { isPatchDay } from '@domain/calendarDay';
 import type { LocalDate } from '@domain/dates';
 import { formatDate } from '@i18n/format';
 import { layout } from '@theme/layout';
 import { spacing } from '@theme/metrics';
 import { DayCell } from './DayCell';
-import { isPatchDay } from './dayMarks';
 
 interface MonthGridProps {
   weeks: (CalendarDay | null)[][];

@@ -1,4 +1,5 @@
 import type { CalendarDay } from '@domain/calendar';
+import { isPatchDay } from '@domain/calendarDay';
 import type { LocalDate } from '@domain/dates';
 import { hasBleeding } from '@domain/dayEntries';
 import { isIncident, isUnfulfilled } from '@domain/eventOutcome';
@@ -18,10 +19,6 @@ export const DAY_MARKS = [
 ] as const;
 
 export type DayMark = (typeof DAY_MARKS)[number];
-
-export function isPatchDay(day: CalendarDay | null | undefined): boolean {
-  return (day?.position?.phase ?? 'patchFree') !== 'patchFree';
-}
 
 export function getDayMarks(day: CalendarDay, today: LocalDate): DayMark[] {
   const { position, events, isExpectedPeriod, entry } = day;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { createArcPath, getPointOnCircle } from '@components/ui/arcGeometry';
 import type { CalendarDay } from '@domain/calendar';
+import { isPatchDay } from '@domain/calendarDay';
 import type { LocalDate } from '@domain/dates';
 import { isIncident } from '@domain/eventOutcome';
 import { isNewPatch } from '@domain/events';
@@ -22,10 +23,6 @@ function getDayAngle(dayIndex: number): number {
   return (
     Math.floor(dayIndex / WEEK_DAY_COUNT) * 90 + GAP_ANGLE + (dayIndex % WEEK_DAY_COUNT) * DAY_ANGLE
   );
-}
-
-function isPatchDay(day: CalendarDay | undefined): boolean {
-  return day !== undefined && day.position?.phase !== 'patchFree';
 }
 
 interface WeekArcProps {
